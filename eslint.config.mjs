@@ -91,6 +91,13 @@ export default defineConfig(
     ),
   },
   {
+    files: ['app/**', 'src/mobile/**'],
+    rules: forbidImports(
+      '^(@expo/vector-icons|@expo-google-fonts/[^/]+)$',
+      'This ships every font in the package. Import the one you use, such as @expo/vector-icons/Ionicons.',
+    ),
+  },
+  {
     files: ['src/server/**/queries.ts', 'src/server/**/queries/**'],
     rules: forbidImports(
       '(^|/)tables/history$',

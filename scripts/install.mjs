@@ -1,0 +1,3 @@
+import { installIfMissing } from './lib/install.mjs';
+
+await installIfMissing();
