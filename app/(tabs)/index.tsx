@@ -1,5 +1,5 @@
-import { Text } from 'react-native';
+import { Page } from '@/mobile/components/Page';
 
 export default function TodayRoute() {
-  return <Text>Today</Text>;
+  return <Page title="Today" />;
 }

@@ -1,0 +1,27 @@
+import { useController, type Control, type FieldPath, type FieldValues } from 'react-hook-form';
+
+export interface Binding<Values extends FieldValues> {
+  control: Control<Values, unknown, FieldValues>;
+  name: FieldPath<Values>;
+}
+
+/** The props that a form supplies, so that a bound field does not ask for them. */
+export type Bound<Values extends FieldValues, Props> = Binding<Values> &
+  Omit<Props, 'value' | 'onChange' | 'onBlur' | 'error' | 'ref'>;
+
+/** Gives the props for a control that is picked from, and the extra ones for a control that is typed in. */
+export function useBinding<Values extends FieldValues>(binding: Binding<Values>) {
+  const { field, fieldState } = useController(binding);
+  const state = { value: field.value, error: fieldState.error?.message };
+  return {
+    typed: { ...state, onChange: field.onChange, onBlur: field.onBlur, ref: field.ref },
+    picked: {
+      ...state,
+      // A pick is the whole edit, so it is checked at once, as typing is when the field is left.
+      onChange(value: unknown) {
+        field.onChange(value);
+        field.onBlur();
+      },
+    },
+  };
+}

@@ -1,0 +1,49 @@
+import { BottomTabBar, Tabs } from 'expo-router/js-tabs';
+import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { space, TAB_BAR_HEIGHT, typeScale, usePalette } from '@/mobile/theme';
+import { Icon } from '../Icon';
+
+const tabs = [
+  { name: 'index', title: 'Today', icon: 'today' },
+  { name: 'chores', title: 'Chores', icon: 'checkbox' },
+  { name: 'rooms', title: 'Rooms', icon: 'grid' },
+  { name: 'stats', title: 'Stats', icon: 'stats-chart' },
+  { name: 'rewards', title: 'Rewards', icon: 'gift' },
+] as const;
+
+export function MainTabs() {
+  const palette = usePalette();
+  const insets = useSafeAreaInsets();
+  return (
+    <Tabs
+      tabBar={(props) => (
+        <View role="navigation">
+          <BottomTabBar {...props} />
+        </View>
+      )}
+      screenOptions={{
+        headerShown: false,
+        tabBarActiveTintColor: palette.solid,
+        tabBarInactiveTintColor: palette.muted,
+        tabBarLabelPosition: 'below-icon',
+        tabBarAllowFontScaling: false,
+        tabBarLabelStyle: { ...typeScale.captionStrong, fontSize: 11, lineHeight: 14 },
+        tabBarStyle: { height: TAB_BAR_HEIGHT + insets.bottom, paddingTop: space.xs },
+      }}
+    >
+      {tabs.map(({ name, title, icon }) => (
+        <Tabs.Screen
+          key={name}
+          name={name}
+          options={{
+            title,
+            tabBarIcon: ({ focused }) => (
+              <Icon name={focused ? icon : `${icon}-outline`} size={23} tone={focused ? 'solid' : 'muted'} />
+            ),
+          }}
+        />
+      ))}
+    </Tabs>
+  );
+}
