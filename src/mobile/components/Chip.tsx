@@ -48,7 +48,7 @@ const useStyles = makeStyles((palette) => ({
     borderColor: palette.border,
     backgroundColor: palette.card,
   },
-  stretch: { flexGrow: 1, maxWidth: 96, paddingHorizontal: space.xs },
+  stretch: { flexGrow: 1, maxWidth: 72, paddingHorizontal: space.xs },
   selected: { backgroundColor: palette.solid, borderColor: palette.solid },
   label: { flexShrink: 1 },
 }));

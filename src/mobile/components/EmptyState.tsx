@@ -8,18 +8,20 @@ interface Props {
   icon: IconName;
   title: string;
   message?: string;
+  /** 1 where it stands in for the whole page. */
+  level?: 1 | 2;
   /** The buttons that say what to do next. */
   children?: ReactNode;
 }
 
-export function EmptyState({ icon, title, message, children }: Props) {
+export function EmptyState({ icon, title, message, level = 2, children }: Props) {
   const styles = useStyles();
   return (
     <View style={styles.block}>
       <View style={styles.disc}>
         <Icon name={icon} size={28} tone="accent" />
       </View>
-      <Text role="heading" aria-level={2} variant="heading" centred>
+      <Text role="heading" aria-level={level} variant="heading" centred>
         {title}
       </Text>
       {message ? (

@@ -1,12 +1,14 @@
 import { useIsFocused } from 'expo-router';
 import { BottomTabBarHeightContext } from 'expo-router/js-tabs';
 import { use, useEffect, useState, type ReactNode } from 'react';
-import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
+import { KeyboardAvoidingView, Platform, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { toastClearance } from '@/mobile/state/toast';
 import { column, makeStyles, space } from '@/mobile/theme';
 import { PageHeader, type PageHeaderProps } from './PageHeader';
 import { usePullToRefresh } from './usePullToRefresh';
+
+const onWeb = Platform.OS === 'web';
 
 interface Props extends PageHeaderProps {
   /** Pinned under the content and above the keyboard. */
@@ -34,12 +36,19 @@ export function Page({ footer, scroll = true, onRefresh, children, ...header }: 
   }, [focused, clearance]);
 
   return (
-    <View style={[styles.page, { paddingTop: insets.top, paddingBottom: homeBarHeight }]}>
+    <View
+      style={[
+        styles.page,
+        onWeb && !focused && styles.behind,
+        { paddingTop: insets.top, paddingBottom: homeBarHeight },
+      ]}
+    >
       <KeyboardAvoidingView behavior="padding" style={styles.fill}>
         <PageHeader {...header} nav={header.nav ?? (inTab ? 'drawer' : 'back')} />
         <View role="main" style={styles.fill}>
           {scroll ? (
             <ScrollView
+              tabIndex={onWeb ? 0 : undefined}
               contentContainerStyle={styles.content}
               keyboardShouldPersistTaps="handled"
               keyboardDismissMode="interactive"
@@ -66,6 +75,8 @@ export function Page({ footer, scroll = true, onRefresh, children, ...header }: 
 
 const useStyles = makeStyles((palette) => ({
   page: { flex: 1, backgroundColor: palette.page },
+  // A browser keeps the other tabs in the document, where the Tab key would still reach them.
+  behind: { flex: 1, visibility: 'hidden' },
   fill: { flex: 1 },
   content: { ...column, flexGrow: 1, gap: space.lg, padding: space.lg, paddingBottom: space.xxl },
   footer: { borderTopWidth: 1, borderTopColor: palette.border },

@@ -1,5 +1,7 @@
 import { SplashScreen } from 'expo-router';
 import { useEffect, useState, type ReactNode } from 'react';
+// Loaded with the root so that it listens for the browser's back button before the router does.
+import '@/mobile/hooks/browserExit';
 import { themeChoice } from '@/mobile/state/themeChoice';
 import { useFontsReady } from '@/mobile/theme/fonts';
 import { SchemeProvider } from '@/mobile/theme/SchemeProvider';

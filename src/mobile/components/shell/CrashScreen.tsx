@@ -19,6 +19,7 @@ function Apology({ onRetry }: { onRetry: () => void }) {
   return (
     <ScrollView role="main" contentContainerStyle={styles.page}>
       <EmptyState
+        level={1}
         icon="construct-outline"
         title="Something went wrong"
         message="Your chores and points are safe."
