@@ -1,7 +1,6 @@
 import dayjs from 'dayjs';
 import { useMemo, useState } from 'react';
 import DateTimePickerModal from 'react-native-modal-datetime-picker';
-import { formatDay } from '@/domain/days/format';
 import { usePalette, useScheme } from '@/mobile/theme';
 import type { DayControlProps } from './controlProps';
 import { PickerBox } from './PickerBox';
@@ -19,7 +18,7 @@ export function DayControl({ label, value, onChange, min, max, placeholder, inva
     <>
       <PickerBox
         label={label}
-        text={value ? formatDay(value) : undefined}
+        text={value ? dayjs(value).format('ddd D MMM') : undefined}
         placeholder={placeholder}
         icon="calendar-outline"
         invalid={invalid}
