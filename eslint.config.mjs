@@ -59,6 +59,11 @@ export default defineConfig(
     },
   },
   {
+    // Playwright reads a fixture's needs from its first parameter, even when there are none.
+    files: ['src/tests/browser/**'],
+    rules: { 'no-empty-pattern': 'off' },
+  },
+  {
     files: ['src/domain/**'],
     rules: {
       ...forbidImports(

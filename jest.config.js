@@ -1,0 +1,22 @@
+/** The real routes, rendered as each phone platform. Vitest cannot load expo-router. */
+function projectFor(platform) {
+  return {
+    preset: `jest-expo/${platform}`,
+    displayName: platform,
+    roots: ['<rootDir>/app', '<rootDir>/src'],
+    testMatch: ['<rootDir>/src/tests/screens/**/*.test.tsx'],
+    setupFilesAfterEnv: ['<rootDir>/src/tests/screens/support/nativeModules.ts'],
+    moduleNameMapper: {
+      // The phone's build of axios needs XMLHttpRequest. Node's build reaches the test server.
+      '^axios$': require.resolve('axios'),
+    },
+  };
+}
+
+module.exports = {
+  projects: ['ios', 'android'].map(projectFor),
+  // The first test of a run also pays for compiling React Native.
+  testTimeout: 180_000,
+  // A phone app never shuts down, so its cache and retry timers outlive the tests.
+  forceExit: true,
+};

@@ -1,0 +1,60 @@
+// Stand-ins for the parts of a phone that Jest lacks. Everything above them is the real app.
+import 'react-native-gesture-handler/jestSetup';
+import mockStorage from '@react-native-async-storage/async-storage/jest/async-storage-mock';
+
+// Storage and the keychain outlive a launch of the app, but not a test.
+const mockKeychain = new Map<string, string>();
+
+beforeEach(async () => {
+  mockKeychain.clear();
+  await mockStorage.clear();
+});
+
+jest.mock('react-native-worklets', () => jest.requireActual('react-native-worklets/src/mock'));
+jest.mock(
+  'react-native-safe-area-context',
+  () => jest.requireActual('react-native-safe-area-context/jest/mock').default,
+);
+jest.mock('@react-native-community/netinfo', () =>
+  jest.requireActual('@react-native-community/netinfo/jest/netinfo-mock'),
+);
+jest.mock('@react-native-async-storage/async-storage', () => mockStorage);
+
+jest.mock('expo-crypto', () => ({ randomUUID: jest.requireActual('node:crypto').randomUUID }));
+
+jest.mock('expo-secure-store', () => ({
+  getItemAsync: async (key: string) => mockKeychain.get(key) ?? null,
+  setItemAsync: async (key: string, value: string) => void mockKeychain.set(key, value),
+  deleteItemAsync: async (key: string) => void mockKeychain.delete(key),
+}));
+
+jest.mock('expo-notifications', () => {
+  const granted = async () => ({ status: 'granted', granted: true, canAskAgain: true });
+  const subscribe = () => ({ remove() {} });
+  return {
+    ...jest.requireActual('expo-notifications/build/Notifications.types'),
+    ...jest.requireActual('expo-notifications/build/NotificationChannelManager.types'),
+    getPermissionsAsync: jest.fn(granted),
+    requestPermissionsAsync: jest.fn(granted),
+    setNotificationHandler: jest.fn(),
+    setNotificationChannelAsync: jest.fn(async () => null),
+    scheduleNotificationAsync: jest.fn(async () => 'notification'),
+    cancelAllScheduledNotificationsAsync: jest.fn(async () => {}),
+    dismissAllNotificationsAsync: jest.fn(async () => {}),
+    getLastNotificationResponse: jest.fn(() => null),
+    clearLastNotificationResponse: jest.fn(),
+    addNotificationReceivedListener: jest.fn(subscribe),
+    addNotificationResponseReceivedListener: jest.fn(subscribe),
+  };
+});
+
+// FlashList draws no rows until it has measured some room for them.
+jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
+  const box = (height: number) => () => ({ x: 0, y: 0, width: 390, height });
+  return {
+    ...jest.requireActual('@shopify/flash-list/dist/recyclerview/utils/measureLayout'),
+    measureParentSize: box(844),
+    measureFirstChildLayout: box(844),
+    measureItemLayout: box(64),
+  };
+});

@@ -1,0 +1,41 @@
+import { spawn } from 'node:child_process';
+import { once } from 'node:events';
+import { createServer, type AddressInfo } from 'node:net';
+import { setTimeout as sleep } from 'node:timers/promises';
+import axios from 'axios';
+
+async function freePort() {
+  const probe = createServer().listen(0, '127.0.0.1');
+  await once(probe, 'listening');
+  const { port } = probe.address() as AddressInfo;
+  await once(probe.close(), 'close');
+  return port;
+}
+
+/** Starts the built `chore-tracker` command on loopback and waits until it answers. */
+export async function startServerProcess(command: 'serve' | 'demo', settings: Record<string, string> = {}) {
+  const port = settings.PORT ?? String(await freePort());
+  const url = `http://127.0.0.1:${port}`;
+  // The developer's own settings, such as DATABASE_URL or SMTP_URL, must never reach a test.
+  const child = spawn(process.execPath, ['dist/server/cli.mjs', command], {
+    env: { HOST: '127.0.0.1', PORT: port, PUBLIC_URL: url, ...settings },
+  });
+  const closed = once(child, 'close');
+  let output = '';
+  for (const stream of [child.stdout, child.stderr]) stream.on('data', (text) => (output += text));
+
+  const answers = () => axios.get(`${url}/api/health`, { proxy: false }).then(Boolean, () => false);
+  while (!(await answers())) {
+    if (child.exitCode !== null || child.signalCode) throw new Error(`The server did not start:\n${output}`);
+    await sleep(50);
+  }
+
+  return {
+    url,
+    port,
+    async stop() {
+      child.kill();
+      await closed;
+    },
+  };
+}
