@@ -15,7 +15,8 @@ const bundles = {
       // Imported late because a fresh clone has no packages yet.
       const esbuild = await import('esbuild');
       await esbuild.build({
-        entryPoints: ['src/server/cli.ts'],
+        stdin: { contents: "import './src/server/cli';", resolveDir: '.' },
+        banner: { js: '#!/usr/bin/env node' },
         outfile: this.output,
         bundle: true,
         packages: 'external',
