@@ -1,0 +1,87 @@
+import { z } from 'zod';
+import { lineOfText } from '../fields';
+import { done, route } from './route';
+
+export const SIGN_IN_MINUTES = 15;
+export const SIGN_IN_CODE_DIGITS = 8;
+
+export const emailSchema = z
+  .string('Enter your email address.')
+  .overwrite((typed) =>
+    typed
+      .normalize('NFKC')
+      .replace(/\p{Cf}/gu, '')
+      .trim()
+      .toLowerCase()
+      .replace(/^mailto:|^[^<]*<|>$/g, ''),
+  )
+  .max(254, 'This address is too long.')
+  .regex(/^[^\s\p{C}@",;:<>()[\]\\]+@[\p{L}\p{M}\p{N}-]+(\.[\p{L}\p{M}\p{N}-]+)+$/u, {
+    error: 'Enter an email address, such as sam@example.com.',
+  });
+
+export const signInCodeSchema = z
+  .string()
+  .overwrite((typed) => typed.normalize('NFKC').replace(/[\s-]/g, ''))
+  .regex(
+    new RegExp(`^\\d{${SIGN_IN_CODE_DIGITS}}$`),
+    `Enter the ${SIGN_IN_CODE_DIGITS} digits from the email.`,
+  );
+
+export const userSchema = z.object({
+  id: z.string(),
+  email: z.string().nullable(),
+  /** Null until a new user has chosen one. */
+  displayName: z.string().nullable(),
+  avatarUrl: z.string().nullable(),
+});
+
+export const sessionSchema = z.object({ token: z.string(), user: userSchema });
+
+export type User = z.infer<typeof userSchema>;
+export type Session = z.infer<typeof sessionSchema>;
+
+export const authRoutes = {
+  getHealth: route('GET', '/health', {
+    summary: 'Check that the server and its database answer',
+    access: 'public',
+    reply: done,
+  }),
+  getSignInOptions: route('GET', '/auth/options', {
+    summary: 'Learn how this server signs people in',
+    access: 'public',
+    reply: z.object({
+      /** `printed` means that there is no mail server, so links appear in the server's output. */
+      linkDelivery: z.enum(['email', 'printed']),
+      /** On the demo server only: sample members to sign in as with one tap. */
+      demoMembers: z.array(z.object({ email: z.string(), displayName: z.string() })),
+    }),
+  }),
+  sendSignInLink: route('POST', '/auth/email', {
+    summary: 'Email a sign-in link and code',
+    access: 'public',
+    body: z.object({
+      email: emailSchema,
+      /** With `app`, the link's page hands over to the phone app instead of signing the browser in. */
+      open: z.enum(['app', 'web']).default('web'),
+    }),
+    reply: done,
+  }),
+  createSession: route('POST', '/auth/session', {
+    summary: 'Trade a link token or code for a session token',
+    access: 'public',
+    body: z.discriminatedUnion('method', [
+      z.object({ method: z.literal('email'), token: z.string().trim().max(200) }),
+      z.object({ method: z.literal('code'), email: emailSchema, code: signInCodeSchema }),
+    ]),
+    reply: sessionSchema,
+  }),
+  endSession: route('DELETE', '/auth/session', { summary: 'Sign out', access: 'signedIn', reply: done }),
+  getMe: route('GET', '/me', { summary: 'Read your profile', access: 'signedIn', reply: userSchema }),
+  updateMe: route('PATCH', '/me', {
+    summary: 'Change your name',
+    access: 'signedIn',
+    body: z.object({ displayName: lineOfText(30, 'Enter your name.') }),
+    reply: userSchema,
+  }),
+};

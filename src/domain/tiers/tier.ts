@@ -1,0 +1,44 @@
+import { z } from 'zod';
+import { addMonths, type Day } from '../days/day';
+import type { Instant } from '../days/zone';
+import { Refusal } from '../refusal';
+
+export const FREE_ACTIVE_REWARDS = 5;
+export const FREE_STATS_MONTHS = 6;
+
+export const tierSchema = z.enum(['free', 'plus']);
+export type Tier = z.infer<typeof tierSchema>;
+
+export const productSchema = z.enum(['monthly', 'yearly', 'lifetime']);
+export type Product = z.infer<typeof productSchema>;
+
+/** Who provides a group's plus tier, and until when; null is for life. */
+export const plusSchema = z.object({ userId: z.string(), expiresAt: z.string().nullable() });
+export type Plus = z.infer<typeof plusSchema>;
+
+const holdsAt = ({ expiresAt }: Plus, now: Instant) => expiresAt === null || expiresAt > now;
+const outlasts = (a: Plus, b: Plus) => b.expiresAt !== null && holdsAt(a, b.expiresAt);
+
+/** The longest-lasting of the active members' entitlements that has not run out. */
+export const plusAt = (entitlements: Plus[], now: Instant): Plus | null =>
+  entitlements
+    .filter((entitlement) => holdsAt(entitlement, now))
+    .reduce<Plus | null>((best, other) => (best && !outlasts(other, best) ? best : other), null);
+
+export const tierOf = (plus: Plus | null): Tier => (plus ? 'plus' : 'free');
+
+/** The first day of history that a group sees; null is all of it. */
+export const statsWindowStart = (tier: Tier, today: Day): Day | null =>
+  tier === 'plus' ? null : addMonths(today, -FREE_STATS_MONTHS);
+
+export const canAddReward = (tier: Tier, rewards: { active: boolean }[]) =>
+  tier === 'plus' || rewards.filter((reward) => reward.active).length < FREE_ACTIVE_REWARDS;
+
+export function checkCanAddReward(tier: Tier, rewards: { active: boolean }[]) {
+  if (!canAddReward(tier, rewards)) {
+    throw new Refusal(
+      'reward_limit',
+      `A free group can have ${FREE_ACTIVE_REWARDS} active rewards. Archive one, or get Plus for more.`,
+    );
+  }
+}

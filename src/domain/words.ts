@@ -1,0 +1,8 @@
+export const countOf = (count: number, noun: string, plural = `${noun}s`) =>
+  `${count} ${Math.abs(count) === 1 ? noun : plural}`;
+
+/** "A", "A and B", "A, B and C". */
+export const listOf = (words: string[]) =>
+  [words.slice(0, -1).join(', '), words.at(-1)].filter(Boolean).join(' and ');
+
+export const capitalised = (text: string) => text.charAt(0).toUpperCase() + text.slice(1);
