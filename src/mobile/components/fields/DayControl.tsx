@@ -1,6 +1,7 @@
 import dayjs from 'dayjs';
 import { useMemo, useState } from 'react';
 import DateTimePickerModal from 'react-native-modal-datetime-picker';
+import { formatDay } from '@/domain/days/format';
 import { usePalette, useScheme } from '@/mobile/theme';
 import type { DayControlProps } from './controlProps';
 import { PickerBox } from './PickerBox';
@@ -18,7 +19,7 @@ export function DayControl({ label, value, onChange, min, max, placeholder, inva
     <>
       <PickerBox
         label={label}
-        text={value ? dayjs(value).format('ddd D MMM') : undefined}
+        text={value ? formatDay(value) : undefined}
         placeholder={placeholder}
         icon="calendar-outline"
         invalid={invalid}
