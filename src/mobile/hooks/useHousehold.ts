@@ -8,6 +8,8 @@ export type HouseholdView = {
   me: Member;
   /** Whether a slow call is under way. */
   busy: boolean;
+  /** Whether the server is out of reach, so that others’ changes may be missing. */
+  stale: boolean;
   refresh(): Promise<unknown>;
 };
 

@@ -1,0 +1,42 @@
+import { z } from 'zod';
+
+const common = {
+  /** Names the completion. An undo carries the id of the tick that it takes back. */
+  clientId: z.string(),
+  groupId: z.string(),
+  choreId: z.string(),
+  choreName: z.string(),
+  madeAt: z.string(),
+  /** The first version of the household that shows it; null until the server has accepted it. */
+  version: z.number().nullable(),
+};
+
+const itemSchema = z.discriminatedUnion('kind', [
+  z.object({ ...common, kind: z.literal('tick'), dueDay: z.string() }),
+  z.object({ ...common, kind: z.literal('undo') }),
+]);
+
+export const queueStateSchema = z.object({
+  items: z.array(itemSchema),
+  notices: z.array(z.object({ id: z.string(), title: z.string(), message: z.string() })),
+});
+
+export type QueueItem = z.infer<typeof itemSchema>;
+export type QueueState = z.infer<typeof queueStateSchema>;
+
+export const isUnsent = (item: QueueItem) => item.version === null;
+
+export const isShownBy = (item: QueueItem, household: { id: string; version: number }) =>
+  item.groupId === household.id && item.version !== null && item.version <= household.version;
+
+/** Drops a refused item and says why. A tick that was since undone goes quietly, with its undo. */
+export function withRefusal({ items, notices }: QueueState, refused: QueueItem, message: string): QueueState {
+  const isTick = refused.kind === 'tick';
+  const kept = items.filter((item) => (isTick ? item.clientId !== refused.clientId : item !== refused));
+  if (items.length - kept.length > 1) return { items: kept, notices };
+  const title = `Your ${refused.kind} of “${refused.choreName}” didn’t count`;
+  return {
+    items: kept,
+    notices: [...notices, { id: `${refused.kind}:${refused.clientId}`, title, message }],
+  };
+}

@@ -1,0 +1,33 @@
+import type { Chore } from '@/domain/chores/chore';
+import { completeTurn } from '@/domain/chores/completion';
+import { turnHasChanged, turnToClose } from '@/domain/chores/target';
+import type { Turn } from '@/domain/chores/turn';
+import type { Instant } from '@/domain/days/zone';
+import { catchUp } from '@/domain/chores/catchUp';
+import { groupDayAt } from '@/domain/groups/calendar';
+import type { Household } from '@/domain/groups/household';
+import { undoDeadline } from '@/domain/points/ticks';
+import { found } from '@/domain/refusal';
+
+type Attempt = { choreId: string; clientId: string; userId: string; madeAt: Instant };
+
+/** The turn as a tick would leave it. Throws the refusal that the server would give. */
+export function rehearseTick(shown: Household, attempt: Attempt) {
+  const madeDay = groupDayAt(attempt.madeAt, shown);
+  const household = catchUp(shown, madeDay);
+  const chore = found(
+    household.chores.find(({ id }) => id === attempt.choreId),
+    'chore',
+  );
+  const target = turnToClose(chore, madeDay);
+  if (!target) throw turnHasChanged();
+  return completeTurn(chore, { ...attempt, dueDay: target.dueDay, madeDay }, household).turn;
+}
+
+/** This member's latest completion of the chore, while they may still undo it. */
+export const undoableTurn = (chore: Chore, userId: string, now: Instant): Turn | undefined =>
+  chore.closed
+    .filter(
+      ({ completedBy, closedAt }) => completedBy === userId && closedAt && now <= undoDeadline(closedAt),
+    )
+    .at(-1);

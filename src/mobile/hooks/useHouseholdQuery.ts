@@ -1,0 +1,62 @@
+import type { Query } from '@tanstack/react-query';
+import { useEffect, useRef, useState } from 'react';
+import { Unreachable } from '@/data/client';
+import { Refusal } from '@/domain/refusal';
+import { queryClient } from '@/mobile/services/queryCache';
+import { activeGroup } from '@/mobile/state/activeGroup';
+import { showToast } from '@/mobile/state/toast';
+import { useServerData } from './useServerData';
+
+const POLL_MS = 5000;
+const SLOW_MS = 1000;
+
+const isAbout = (groupId: string, { queryKey: [, , input] }: Query) =>
+  input instanceof Object && 'groupId' in input && input.groupId === groupId;
+
+function forgetGroup(groupId: string) {
+  void queryClient.resetQueries({ predicate: ({ queryKey }) => queryKey[1] === 'listGroups' });
+  void activeGroup.set(null);
+  queryClient.removeQueries({ predicate: (query) => isAbout(groupId, query) });
+}
+
+function useIsSlow(isWaiting: boolean) {
+  const [isSlow, setIsSlow] = useState(false);
+  useEffect(() => {
+    if (!isWaiting) return;
+    const timer = setTimeout(() => setIsSlow(true), SLOW_MS);
+    return () => {
+      clearTimeout(timer);
+      setIsSlow(false);
+    };
+  }, [isWaiting]);
+  return isSlow;
+}
+
+/** Polls the household, and keeps the rest of the app in step with what it hears. */
+export function useHouseholdQuery(groupId: string) {
+  const query = useServerData('getHousehold', { groupId }, { refetchInterval: POLL_MS });
+  const { data, error, refetch } = query;
+  const busy = useIsSlow(query.isFetching && query.failureCount === 0);
+  const stale = data !== undefined && error instanceof Unreachable;
+  const isGone = error instanceof Refusal && error.code === 'not_found';
+  const version = data?.version;
+  const lastVersion = useRef(version);
+
+  useEffect(() => {
+    if (isGone) forgetGroup(groupId);
+  }, [isGone, groupId]);
+
+  useEffect(() => {
+    const retry = { label: 'Retry', onPress: () => void refetch() };
+    if (stale) showToast({ message: 'Can’t reach the server. You can still tick chores.', action: retry });
+  }, [stale, refetch]);
+
+  useEffect(() => {
+    if (lastVersion.current !== undefined && lastVersion.current !== version) {
+      void queryClient.invalidateQueries({ predicate: ({ queryKey }) => queryKey[1] !== 'getHousehold' });
+    }
+    lastVersion.current = version;
+  }, [version]);
+
+  return { query, busy, stale };
+}
