@@ -1,0 +1,39 @@
+import compress from '@fastify/compress';
+import helmet from '@fastify/helmet';
+import rateLimit from '@fastify/rate-limit';
+import serveStatic from '@fastify/static';
+import Fastify from 'fastify';
+import { SERVER_TIME_HEADER } from '@/domain/contract';
+import { notFound } from '@/domain/refusal';
+import { sendError } from './http/errors';
+import { serveOpenApi } from './http/openapi';
+import { GENERAL_RATE_LIMIT } from './http/rateLimits';
+import { serveContract } from './http/routes';
+import type { Services } from './services';
+
+const MAX_BODY_BYTES = 256 * 1024;
+const NOT_AN_APP_PAGE = /^\/(api|_expo|assets)\//;
+
+export async function buildApp(services: Services) {
+  const { clock, webDir, rateLimits, trustProxy } = services;
+  const app = Fastify({ bodyLimit: MAX_BODY_BYTES, trustProxy });
+  app.setErrorHandler(sendError);
+  app.addHook('onSend', (_request, reply, payload, done) => {
+    void reply.header(SERVER_TIME_HEADER, clock.now());
+    done(null, payload);
+  });
+
+  // A server on a home network is reached over plain HTTP, which browsers must not upgrade.
+  await app.register(helmet, { contentSecurityPolicy: { directives: { upgradeInsecureRequests: null } } });
+  await app.register(compress, { encodings: ['gzip'], globalDecompression: false });
+  if (rateLimits) await app.register(rateLimit, GENERAL_RATE_LIMIT);
+  await serveOpenApi(app);
+  serveContract(app, services);
+
+  if (webDir) await app.register(serveStatic, { root: webDir });
+  app.setNotFoundHandler((request, reply) => {
+    if (!webDir || request.method !== 'GET' || NOT_AN_APP_PAGE.test(request.url)) throw notFound('address');
+    return reply.sendFile('index.html');
+  });
+  return app;
+}

@@ -1,0 +1,50 @@
+import { drizzle } from 'drizzle-orm/node-postgres';
+import { migrate } from 'drizzle-orm/node-postgres/migrator';
+import pg from 'pg';
+import type { Database, Tx, Work } from './database';
+import { currentTables } from './tables/current';
+
+/** Any number will do, as long as every server process uses the same. */
+const MIGRATION_LOCK = 7_104_117;
+
+export async function openPostgres(connectionString: string, migrationsFolder: string): Promise<Database> {
+  const pool = new pg.Pool({ connectionString, connectionTimeoutMillis: 10_000 });
+  // A lost connection fails the query that needs it. Unheard, its event would also end the process.
+  pool.on('error', () => undefined).on('connect', (client) => client.on('error', () => undefined));
+  const connections = new WeakMap<pg.PoolClient, Tx>();
+
+  async function transact<T>(begin: string, work: Work<T>) {
+    const client = await pool.connect();
+    const tx: Tx = connections.get(client) ?? {
+      db: drizzle(client, { casing: 'snake_case' }),
+      dialect: 'postgresql',
+      tables: currentTables.postgresql,
+    };
+    connections.set(client, tx);
+    try {
+      await client.query(begin);
+      const result = await work(tx);
+      await client.query('COMMIT');
+      return result;
+    } catch (error) {
+      await client.query('ROLLBACK').catch(() => undefined);
+      throw error;
+    } finally {
+      client.release();
+    }
+  }
+
+  const migrator = await pool.connect();
+  try {
+    await migrator.query('SELECT pg_advisory_lock($1)', [MIGRATION_LOCK]);
+    await migrate(drizzle(migrator), { migrationsFolder });
+  } finally {
+    migrator.release(true);
+  }
+
+  return {
+    read: (work) => transact('BEGIN ISOLATION LEVEL REPEATABLE READ READ ONLY', work),
+    write: (work) => transact('BEGIN', work),
+    close: () => pool.end(),
+  };
+}

@@ -1,0 +1,27 @@
+import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
+import type { z } from 'zod';
+import { Refusal, REFUSAL_STATUS } from '@/domain/refusal';
+
+export function parseInput<Schema extends z.ZodType>(schema: Schema, input: unknown): z.output<Schema> {
+  const result = schema.safeParse(input);
+  if (result.success) return result.data;
+  const fields: Record<string, string> = {};
+  for (const { path, message } of result.error.issues) fields[String(path[0] ?? 'body')] ??= message;
+  throw new Refusal('invalid', result.error.issues[0]?.message ?? 'Check what you entered.', fields);
+}
+
+function toRefusal(error: FastifyError, request: FastifyRequest) {
+  if (error instanceof Refusal) return error;
+  const status = error.statusCode ?? 500;
+  if (status === 413) return new Refusal('too_large', 'This is too much to send at once.');
+  if (status === 429) return new Refusal('too_often', 'Too many tries. Wait a little, then try again.');
+  if (status < 500) return new Refusal('invalid', 'The request could not be read. Send it as JSON.', {});
+  // The route's pattern and the cause are logged, since a URL or a query's parameters may hold secrets.
+  console.error(`${request.method} ${request.routeOptions.url} failed:`, error.cause ?? error);
+  return new Refusal('server_error', 'Something went wrong on the server. Try again in a moment.');
+}
+
+export function sendError(error: FastifyError, request: FastifyRequest, reply: FastifyReply) {
+  const { code, message, fields } = toRefusal(error, request);
+  return reply.status(REFUSAL_STATUS[code]).send({ code, message, fields });
+}

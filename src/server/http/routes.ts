@@ -1,0 +1,94 @@
+import type { FastifyInstance, FastifyRequest } from 'fastify';
+import { contract, type Contract, type RouteName } from '@/domain/contract';
+import type { Route } from '@/domain/contract/route';
+import { idSchema } from '@/domain/fields';
+import { found, notFound, Refusal } from '@/domain/refusal';
+import { authHandlers } from '../auth/handlers';
+import { authenticate, type Caller } from '../auth/sessions';
+import { choreHandlers } from '../chores/handlers';
+import { groupHandlers } from '../groups/handlers';
+import { readInGroup, writeInGroup } from '../groups/scope';
+import { pointHandlers } from '../points/handlers';
+import { rewardHandlers } from '../rewards/handlers';
+import { roomHandlers } from '../rooms/handlers';
+import type { Services } from '../services';
+import { parseInput } from './errors';
+import type { Handlers } from './handlers';
+import { documentRoute } from './openapi';
+import { rateLimitOf } from './rateLimits';
+import { createReplyCache, render, type Rendered } from './replyCache';
+
+declare module 'fastify' {
+  interface FastifyRequest {
+    caller: Caller | null;
+  }
+}
+
+const handlers: Handlers<Contract> = {
+  ...authHandlers,
+  ...groupHandlers,
+  ...choreHandlers,
+  ...pointHandlers,
+  ...rewardHandlers,
+  ...roomHandlers,
+};
+
+type AnyHandler = (context: object, call: object, settings: Services) => Promise<unknown>;
+type Request = FastifyRequest<{ Params: Record<string, string> }>;
+
+function renderOrRefuse(result: unknown) {
+  if (result instanceof Refusal) throw result;
+  return render(result);
+}
+
+/** Serves every route of the contract. Access is checked here, before a handler or its input is looked at. */
+export function serveContract(app: FastifyInstance, services: Services) {
+  const cached = createReplyCache();
+
+  async function answer(name: RouteName, request: Request): Promise<Rendered> {
+    const { access, method, body, query }: Route = contract[name];
+    const { params, caller } = request;
+    if (!Object.values(params).every((id) => idSchema.safeParse(id).success)) throw notFound('item');
+    const run = (context: object) => {
+      const call = {
+        ...params,
+        body: body && parseInput(body, request.body),
+        query: query && parseInput(query, request.query),
+      };
+      return (handlers[name] as AnyHandler)(context, call, services);
+    };
+    if (access === 'public' || access === 'signedIn')
+      return renderOrRefuse(await run({ ...services, ...caller }));
+
+    const entry = {
+      access,
+      groupId: found(params.groupId, 'group'),
+      userId: found(caller, 'session').userId,
+    };
+    if (method !== 'GET') return renderOrRefuse(await writeInGroup(services, entry, run));
+    // Admins' reads, such as invites, change with the time of day as well as with the group's version.
+    if (access !== 'member') return renderOrRefuse(await readInGroup(services, entry, run));
+    return readInGroup(services, entry, (scope) => cached(request.url, scope, () => run(scope)));
+  }
+
+  app.decorateRequest('caller', null);
+  for (const name of Object.keys(contract) as RouteName[]) {
+    const route: Route = contract[name];
+    app.route<{ Params: Record<string, string> }>({
+      method: route.method,
+      url: `/api${route.path}`,
+      config: { rateLimit: rateLimitOf(name), ...documentRoute(name, route) },
+      async onRequest(request) {
+        if (route.access !== 'public')
+          request.caller = await authenticate(services, request.headers.authorization);
+      },
+      async handler(request, reply) {
+        const { body, etag } = await answer(name, request);
+        void reply.header('cache-control', 'no-store').type('application/json; charset=utf-8');
+        if (route.method !== 'GET') return body;
+        void reply.header('etag', etag);
+        return request.headers['if-none-match'] === etag ? reply.status(304).send() : body;
+      },
+    });
+  }
+}

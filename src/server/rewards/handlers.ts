@@ -1,0 +1,39 @@
+import { eq } from 'drizzle-orm';
+import type { rewardRoutes } from '@/domain/contract/rewards';
+import { checkLimit } from '@/domain/limits';
+import { checkCanAddReward, tierOf } from '@/domain/tiers/tier';
+import type { Handlers } from '../http/handlers';
+import { newId } from '../ids';
+import { readDecidedRedemptions } from './queries';
+import { decide, loadPending, redeem } from './redemptions';
+import { loadReward, loadRewards } from './store';
+
+export const rewardHandlers: Handlers<typeof rewardRoutes> = {
+  async createReward(scope, { body }) {
+    const { tx, group, actor } = scope;
+    const rewards = await loadRewards(scope);
+    checkCanAddReward(tierOf(scope.plus), rewards);
+    checkLimit('rewards', rewards.length + 1);
+    const id = newId();
+    await tx.db
+      .insert(tx.tables.rewards)
+      .values({ ...body, id, groupId: group.id, active: true, createdBy: actor.userId });
+    return { id };
+  },
+
+  async updateReward(scope, { rewardId, body }) {
+    const { db, tables } = scope.tx;
+    const reward = await loadReward(scope, rewardId);
+    if (body.active && !reward.active) checkCanAddReward(tierOf(scope.plus), await loadRewards(scope));
+    await db
+      .update(tables.rewards)
+      .set({ ...reward, ...body })
+      .where(eq(tables.rewards.id, rewardId));
+    return {};
+  },
+
+  redeemReward: (scope, { body }) => redeem(scope, body.clientId, body.rewardId),
+  decideRedemption: (scope, { redemptionId, body }) => decide(scope, redemptionId, body.state),
+  listPendingRedemptions: async (scope) => ({ items: await loadPending(scope) }),
+  listDecidedRedemptions: (scope, { query }) => readDecidedRedemptions(scope, query.cursor),
+};

@@ -1,0 +1,19 @@
+import type { Instant } from '@/domain/days/zone';
+import type { Mailer } from './auth/mailer';
+import type { Database } from './db/database';
+
+export type Clock = { now(): Instant };
+
+/** All that the server takes from the world outside. */
+export type Services = {
+  database: Database;
+  clock: Clock;
+  mailer: Mailer;
+  /** Links are built from this, never from a request's Host header. */
+  publicUrl: string;
+  rateLimits: boolean;
+  trustProxy?: string;
+  /** The exported web app, served beside the API. */
+  webDir?: string;
+  demoMembers?: { email: string; displayName: string }[];
+};
