@@ -1,6 +1,7 @@
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { goHome } from '@/mobile/services/navigation';
 import { openDrawer } from '@/mobile/state/drawer';
 import { column, space, TOUCH_TARGET } from '@/mobile/theme';
 import { IconButton } from './IconButton';
@@ -21,7 +22,7 @@ export interface PageHeaderProps {
 /** A page opened straight from a link has no history, so it goes home instead. */
 export function goBack(): void {
   if (router.canGoBack()) router.back();
-  else router.replace('/');
+  else goHome();
 }
 
 export function PageHeader({ title, subtitle, nav, action, busy }: PageHeaderProps) {

@@ -2,6 +2,11 @@ import { SplashScreen } from 'expo-router';
 import { useEffect, useState, type ReactNode } from 'react';
 // Loaded with the root so that it listens for the browser's back button before the router does.
 import '@/mobile/hooks/browserExit';
+import { clockOffset } from '@/mobile/services/clock';
+import { activeGroup } from '@/mobile/state/activeGroup';
+import { pendingInvite } from '@/mobile/state/pendingInvite';
+import { serverAddress } from '@/mobile/state/serverAddress';
+import { session } from '@/mobile/state/session';
 import { themeChoice } from '@/mobile/state/themeChoice';
 import { useFontsReady } from '@/mobile/theme/fonts';
 import { SchemeProvider } from '@/mobile/theme/SchemeProvider';
@@ -9,13 +14,15 @@ import { RootPrompts } from '../overlays/Prompts';
 
 void SplashScreen.preventAutoHideAsync();
 
-/** Keeps the splash screen up until the fonts and the chosen theme are in, so nothing flashes. */
+const savedStores = [themeChoice, session, activeGroup, pendingInvite, serverAddress, clockOffset];
+
+/** Keeps the splash screen up until the fonts and all that was saved are in, so nothing flashes. */
 export function AppRoot({ children }: { children: ReactNode }) {
-  const [themeReady, setThemeReady] = useState(false);
-  const ready = useFontsReady() && themeReady;
+  const [restored, setRestored] = useState(false);
+  const ready = useFontsReady() && restored;
 
   useEffect(() => {
-    void themeChoice.ready.then(() => setThemeReady(true));
+    void Promise.all(savedStores.map((store) => store.ready)).then(() => setRestored(true));
   }, []);
 
   useEffect(() => {

@@ -1,0 +1,5 @@
+import { NewGroupScreen } from '@/mobile/screens/groups/NewGroupScreen';
+
+export default function NewGroupRoute() {
+  return <NewGroupScreen />;
+}

@@ -1,0 +1,5 @@
+import { JoinScreen } from '@/mobile/screens/groups/JoinScreen';
+
+export default function JoinRoute() {
+  return <JoinScreen />;
+}

@@ -1,0 +1,5 @@
+import { NameScreen } from '@/mobile/screens/signIn/NameScreen';
+
+export default function NameRoute() {
+  return <NameScreen />;
+}

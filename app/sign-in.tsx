@@ -1,0 +1,5 @@
+import { SignInScreen } from '@/mobile/screens/signIn/SignInScreen';
+
+export default function SignInRoute() {
+  return <SignInScreen />;
+}

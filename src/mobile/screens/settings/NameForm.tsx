@@ -1,0 +1,47 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useForm } from 'react-hook-form';
+import { contract } from '@/domain/contract';
+import { Button } from '@/mobile/components/Button';
+import { FormText } from '@/mobile/components/fields/FormText';
+import { useAction } from '@/mobile/hooks/useAction';
+import { useStore } from '@/mobile/hooks/useStore';
+import { changeName } from '@/mobile/services/account';
+import { session } from '@/mobile/state/session';
+
+interface Props {
+  submitLabel: string;
+  autoFocus?: boolean;
+  onSaved: () => void;
+}
+
+export function NameForm({ submitLabel, autoFocus, onSaved }: Props) {
+  const displayName = useStore(session)?.user.displayName ?? '';
+  const { control, handleSubmit, setError, formState } = useForm({
+    resolver: zodResolver(contract.updateMe.body),
+    values: { displayName },
+  });
+  const save = useAction(changeName, {
+    onDone: onSaved,
+    onFieldError: (_, message) => setError('displayName', { message }),
+  });
+  const submit = handleSubmit((values) => save.run(values));
+
+  return (
+    <>
+      <FormText
+        control={control}
+        name="displayName"
+        label="Your name"
+        hint="The people in your groups see this beside your chores."
+        autoComplete="given-name"
+        autoCapitalize="words"
+        autoFocus={autoFocus}
+        enterKeyHint="done"
+        onSubmitEditing={() => submit()}
+      />
+      {(formState.isDirty || displayName === '') && (
+        <Button label={submitLabel} busy={save.busy} onPress={submit} />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,1 @@
+export const defaultServer: string = process.env.EXPO_PUBLIC_SERVER_URL ?? '';
