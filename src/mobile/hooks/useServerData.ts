@@ -26,7 +26,8 @@ export function useServerPages<Name extends PagedRoute>(
 ) {
   return useInfiniteQuery({
     queryKey: useKey(name, input),
-    queryFn: ({ pageParam }) => api(name, { ...input, query: { cursor: pageParam } } as CallInput<Name>),
+    queryFn: ({ pageParam }) =>
+      api(name, { ...input, query: { cursor: pageParam } } as unknown as CallInput<Name>),
     initialPageParam: undefined as string | undefined,
     getNextPageParam: (page: Reply<Name>) => page.nextCursor,
     ...options,

@@ -1,6 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
-import { QueryClient, type Query } from '@tanstack/react-query';
+import { QueryClient, type QueryKey } from '@tanstack/react-query';
 import { Unreachable } from '@/data/client';
 
 export const queryClient = new QueryClient({
@@ -24,7 +24,7 @@ export const persistOptions = {
   /** Raise this when a kept reply changes shape. */
   buster: '1',
   dehydrateOptions: {
-    shouldDehydrateQuery: ({ queryKey, state }: Query) =>
+    shouldDehydrateQuery: ({ queryKey, state }: { queryKey: QueryKey; state: { data: unknown } }) =>
       state.data !== undefined && KEPT_FOR_OFFLINE.includes(queryKey[1]),
   },
 };

@@ -1,6 +1,7 @@
 import { spawn } from 'node:child_process';
 import { once } from 'node:events';
 import { createServer, type AddressInfo } from 'node:net';
+import { resolve } from 'node:path';
 import { setTimeout as sleep } from 'node:timers/promises';
 import axios from 'axios';
 
@@ -16,8 +17,9 @@ async function freePort() {
 export async function startServerProcess(command: 'serve' | 'demo', settings: Record<string, string> = {}) {
   const port = settings.PORT ?? String(await freePort());
   const url = `http://127.0.0.1:${port}`;
-  // The developer's own settings, such as DATABASE_URL or SMTP_URL, must never reach a test.
-  const child = spawn(process.execPath, ['dist/server/cli.mjs', command], {
+  // The developer's own settings, from the environment or .env, must never reach a test.
+  const child = spawn(process.execPath, [resolve('dist/server/cli.mjs'), command], {
+    cwd: 'dist/server',
     env: { HOST: '127.0.0.1', PORT: port, PUBLIC_URL: url, ...settings },
   });
   const closed = once(child, 'close');
