@@ -1,4 +1,4 @@
-import { Redirect, Stack } from 'expo-router';
+import { Stack } from 'expo-router';
 import { HouseholdProvider } from '@/mobile/components/shell/HouseholdProvider';
 import { useStore } from '@/mobile/hooks/useStore';
 import { activeGroup } from '@/mobile/state/activeGroup';
@@ -7,8 +7,8 @@ import { session } from '@/mobile/state/session';
 export default function GroupLayout() {
   const userId = useStore(session)?.user.id;
   const groupId = useStore(activeGroup);
-  if (!userId) return <Redirect href="/sign-in" />;
-  if (!groupId) return <Redirect href="/groups" />;
+  // The root stack is about to lead elsewhere.
+  if (!userId || !groupId) return null;
   return (
     <HouseholdProvider key={`${userId}/${groupId}`} groupId={groupId} userId={userId}>
       <Stack screenOptions={{ headerShown: false }} />

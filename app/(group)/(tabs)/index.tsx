@@ -1,5 +1,5 @@
-import { Page } from '@/mobile/components/Page';
+import { TodayScreen } from '@/mobile/screens/today/TodayScreen';
 
 export default function TodayRoute() {
-  return <Page title="Today" />;
+  return <TodayScreen />;
 }

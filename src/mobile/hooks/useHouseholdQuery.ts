@@ -1,14 +1,14 @@
 import type { Query } from '@tanstack/react-query';
-import { useEffect, useRef, useState } from 'react';
+import { useEffect, useRef } from 'react';
 import { Unreachable } from '@/data/client';
 import { Refusal } from '@/domain/refusal';
 import { queryClient } from '@/mobile/services/queryCache';
 import { activeGroup } from '@/mobile/state/activeGroup';
 import { showToast } from '@/mobile/state/toast';
+import { useIsSlow } from './useIsSlow';
 import { useServerData } from './useServerData';
 
 const POLL_MS = 5000;
-const SLOW_MS = 1000;
 
 const isAbout = (groupId: string, { queryKey: [, , input] }: Query) =>
   input instanceof Object && 'groupId' in input && input.groupId === groupId;
@@ -17,19 +17,6 @@ function forgetGroup(groupId: string) {
   void queryClient.resetQueries({ predicate: ({ queryKey }) => queryKey[1] === 'listGroups' });
   void activeGroup.set(null);
   queryClient.removeQueries({ predicate: (query) => isAbout(groupId, query) });
-}
-
-function useIsSlow(isWaiting: boolean) {
-  const [isSlow, setIsSlow] = useState(false);
-  useEffect(() => {
-    if (!isWaiting) return;
-    const timer = setTimeout(() => setIsSlow(true), SLOW_MS);
-    return () => {
-      clearTimeout(timer);
-      setIsSlow(false);
-    };
-  }, [isWaiting]);
-  return isSlow;
 }
 
 /** Polls the household, and keeps the rest of the app in step with what it hears. */
