@@ -1,5 +1,5 @@
-import { Page } from '@/mobile/components/Page';
+import { RewardsScreen } from '@/mobile/screens/rewards/RewardsScreen';
 
 export default function RewardsRoute() {
-  return <Page title="Rewards" />;
+  return <RewardsScreen />;
 }

@@ -2,7 +2,7 @@ import { z } from 'zod';
 import { timeZoneSchema } from '../days/zone';
 import { dayRangeSchema, lineOfText, wholeNumber } from '../fields';
 import { householdSchema } from '../groups/household';
-import { inviteCodeSchema } from '../groups/invites';
+import { inviteCodeSchema, MAX_INVITE_USES } from '../groups/invites';
 import { roleSchema } from '../groups/permissions';
 import { created, done, groupRoute, route } from './route';
 
@@ -90,7 +90,7 @@ export const groupRoutes = {
   createInvite: groupRoute('POST', '/invites', {
     summary: 'Create an invite',
     access: 'admin',
-    body: z.object({ uses: wholeNumber(1, 20) }),
+    body: z.object({ uses: wholeNumber(1, MAX_INVITE_USES) }),
     reply: inviteSchema,
   }),
   revokeInvite: groupRoute('DELETE', '/invites/:code', {

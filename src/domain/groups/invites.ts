@@ -1,6 +1,7 @@
 import { z } from 'zod';
 
 export const INVITE_DAYS = 7;
+export const MAX_INVITE_USES = 20;
 export const INVITE_CODE_LENGTH = 8;
 
 /** Leaves out 0, O, 1, I and L, which are misread for one another. */

@@ -3,9 +3,11 @@ import { lineOfText, wholeNumber } from '../fields';
 import { Refusal } from '../refusal';
 import { countOf } from '../words';
 
+export const MAX_REWARD_COST = 10_000;
+
 export const rewardFieldsSchema = z.object({
   title: lineOfText(40, 'Give the reward a name.'),
-  cost: wholeNumber(1, 10_000),
+  cost: wholeNumber(1, MAX_REWARD_COST),
 });
 
 export const rewardSchema = rewardFieldsSchema.extend({ id: z.string(), active: z.boolean() });

@@ -1,0 +1,5 @@
+import { UpcomingScreen } from '@/mobile/screens/upcoming/UpcomingScreen';
+
+export default function UpcomingRoute() {
+  return <UpcomingScreen />;
+}

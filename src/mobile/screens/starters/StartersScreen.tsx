@@ -1,0 +1,113 @@
+import { randomUUID } from 'expo-crypto';
+import { useState } from 'react';
+import type { Starter } from '@/domain/chores/starters';
+import { canManageChores } from '@/domain/groups/permissions';
+import { countOf } from '@/domain/words';
+import { Button } from '@/mobile/components/Button';
+import { Card } from '@/mobile/components/Card';
+import { EmptyState } from '@/mobile/components/EmptyState';
+import { Icon } from '@/mobile/components/Icon';
+import { Page } from '@/mobile/components/Page';
+import { goBack } from '@/mobile/components/PageHeader';
+import { Row } from '@/mobile/components/Row';
+import { Section } from '@/mobile/components/Section';
+import { Text } from '@/mobile/components/Text';
+import { Touchable } from '@/mobile/components/Touchable';
+import { addStarters, starterSections } from '@/mobile/controllers/starters';
+import { useAction } from '@/mobile/hooks/useAction';
+import { useHousehold } from '@/mobile/hooks/useHousehold';
+import { api } from '@/mobile/services/api';
+import { showToast } from '@/mobile/state/toast';
+
+const TITLE = 'Starter chores';
+
+export function StartersScreen() {
+  const { household, groupId, me } = useHousehold();
+  // Fixed on arrival, so that rows do not vanish while they are being added.
+  const [sections] = useState(() => starterSections(household));
+  const [batchId] = useState(() => randomUUID());
+  const [picked, setPicked] = useState<Starter[]>([]);
+  const add = useAction(() => addStarters(api, { groupId, role: me.role, picked, batchId }), {
+    onDone({ ids }) {
+      showToast({ message: `${countOf(ids.length, 'chore')} added`, tone: 'good' });
+      goBack();
+    },
+  });
+
+  function pick(starters: Starter[], wanted: boolean) {
+    setPicked((before) => [
+      ...before.filter((other) => !starters.includes(other)),
+      ...(wanted ? starters : []),
+    ]);
+  }
+
+  if (!canManageChores(me, household)) {
+    return (
+      <Page title={TITLE}>
+        <EmptyState
+          icon="lock-closed-outline"
+          title="Admins add the chores"
+          message="Ask an admin to add some, or to let everyone manage chores."
+        />
+      </Page>
+    );
+  }
+  if (sections.length === 0) {
+    return (
+      <Page title={TITLE}>
+        <EmptyState
+          icon="checkmark-done-outline"
+          title="You have them all"
+          message="Add your own from the Chores tab."
+        />
+      </Page>
+    );
+  }
+
+  const label = picked.length > 0 ? `Add ${countOf(picked.length, 'chore')}` : 'Pick some chores';
+  return (
+    <Page
+      title={TITLE}
+      footer={<Button label={label} disabled={picked.length === 0} busy={add.busy} onPress={add.run} />}
+    >
+      <Text tone="muted">
+        Everyone in the group now takes turns at what you pick. You can change any chore later.
+      </Text>
+      {sections.map(({ label: room, offers }) => {
+        const starters = offers.map(({ starter }) => starter);
+        const hasAll = starters.every((starter) => picked.includes(starter));
+        const action = { label: hasAll ? 'Clear' : 'Pick all', onPress: () => pick(starters, !hasAll) };
+        return (
+          <Section key={room} label={room} action={action}>
+            <Card rows>
+              {offers.map(({ starter, schedule }) => {
+                const checked = picked.includes(starter);
+                return (
+                  <Touchable
+                    key={starter.name}
+                    role="checkbox"
+                    aria-checked={checked}
+                    onPress={() => pick([starter], !checked)}
+                  >
+                    <Row
+                      title={starter.name}
+                      detail={schedule}
+                      figure={`+${starter.points}`}
+                      leading={
+                        <Icon
+                          name={checked ? 'checkbox' : 'square-outline'}
+                          size={26}
+                          tone={checked ? 'solid' : 'outline'}
+                        />
+                      }
+                    />
+                  </Touchable>
+                );
+              })}
+            </Card>
+          </Section>
+        );
+      })}
+    </Page>
+  );
+}

@@ -1,0 +1,2 @@
+// Most desktop browsers, and any page served over plain HTTP, have none.
+export const hasShareSheet = 'share' in navigator;
