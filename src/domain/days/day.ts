@@ -17,7 +17,14 @@ export const daySchema = z.iso
   .refine((day) => day >= '2000-01-01' && day <= '2199-12-31', 'Choose a date from 2000 to 2199.');
 
 export const calendarDay = (day: Day) => dayjs.utc(day);
-const dayAt = (utcMs: number): Day => new Date(utcMs).toISOString().slice(0, 10);
+
+const twoDigits = (value: number) => (value < 10 ? `0${value}` : value);
+
+// Catching up a long absence spends most of its time here, and this is quicker than `toISOString`.
+function dayAt(utcMs: number): Day {
+  const date = new Date(utcMs);
+  return `${date.getUTCFullYear()}-${twoDigits(date.getUTCMonth() + 1)}-${twoDigits(date.getUTCDate())}`;
+}
 
 export const addDays = (day: Day, count: number): Day => dayAt(Date.parse(day) + count * DAY_MS);
 export const daysBetween = (from: Day, to: Day) => (Date.parse(to) - Date.parse(from)) / DAY_MS;

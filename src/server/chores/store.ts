@@ -140,7 +140,7 @@ export async function saveChore({ tx, group, today }: GroupScope, before: Chore 
   if (before && lastTurnOf(before) > lastTurn) await deleteTurnsAfter(tx, { choreId, lastTurn });
   const unchanged = new Set<Turn>(before ? turnsOf(before) : []);
   for (const turn of turnsOf(after)) {
-    if (!unchanged.has(turn)) await upsertTurn(tx, { ...turn, groupId, choreId, day: historyDayOf(turn) });
+    if (!unchanged.has(turn)) await upsertTurn(tx, { groupId, choreId, day: historyDayOf(turn), ...turn });
   }
 }
 
