@@ -34,7 +34,7 @@ export function BalanceCard({ member, progress }: { member: Member; progress: To
         <View style={styles.facts}>
           <View style={styles.line}>
             <Icon name={streak.current > 0 ? 'flame' : 'flame-outline'} size={16} tone="onSolidAccent" />
-            <Text variant="label" tone="onSolid" tabular style={styles.main}>
+            <Text variant="label" tone="onSolid" style={styles.main}>
               {streakWords}
             </Text>
             <Text variant="caption" tone="onSolidMuted" tabular>{`Best ${streak.best}`}</Text>
@@ -47,7 +47,7 @@ export function BalanceCard({ member, progress }: { member: Member; progress: To
                   size={16}
                   tone="onSolidAccent"
                 />
-                <Text variant="label" tone="onSolid" tabular style={styles.main}>
+                <Text variant="label" tone="onSolid" style={styles.main}>
                   {progress.summary}
                 </Text>
                 <Text variant="caption" tone="onSolidMuted" tabular>

@@ -1,0 +1,145 @@
+import type { Page } from '@playwright/test';
+import { addDays } from '@/domain/days/day';
+import { addMs, HOUR_MS, MINUTE_MS } from '@/domain/days/zone';
+import { START_OF_TEST, type DemoServer } from '@/tests/support/demoServer';
+import { expect, expectAccessible, test } from './support/fixtures';
+
+const dishes = (page: Page) => page.getByRole('checkbox', { name: 'Dishes' });
+const undo = (page: Page) => page.getByRole('button', { name: 'Undo Dishes' });
+const balance = (page: Page, points: number) =>
+  page.getByRole('button', { name: `Your balance: ${points} points` });
+
+async function flat(demo: DemoServer) {
+  const sam = await demo.person('Sam');
+  const alex = await demo.person('Alex');
+  const group = await demo.group([sam, alex]);
+  const entries = async () =>
+    (await group.call('GET', `/members/${sam.id}/statement`)).items.map(
+      (entry: { delta: number }) => entry.delta,
+    );
+  return { sam, alex, group, entries };
+}
+
+test('check 3: a tick pays 10 points and the chore is next due tomorrow', async ({ demo, openApp }) => {
+  const { sam, group, entries } = await flat(demo);
+  await group.chore('Dishes');
+  const page = await openApp(sam);
+  await expect(balance(page, 0)).toBeVisible();
+
+  await dishes(page).click();
+
+  await expect(page.getByText('+10 points for Dishes')).toBeVisible();
+  await expect(balance(page, 10)).toContainText('1-day streak');
+  await expect(page.getByText('All done for today')).toBeVisible();
+  await expect(page.getByText('Tomorrow · You')).toBeVisible();
+  await expect.poll(entries).toEqual([10]);
+  const { today, chores } = await group.household();
+  expect(chores[0].next.dueDay).toBe(addDays(today, 1));
+  await expectAccessible(page);
+});
+
+test('check 4: a rotating chore passes on, and the housemate sees it without a refresh', async ({
+  demo,
+  openApp,
+}) => {
+  const { sam, alex, group } = await flat(demo);
+  await group.chore('Dishes', { rrule: 'weekly', rotate: true, assigneeIds: [sam.id, alex.id] });
+  const [samsPhone, alexsPhone] = [await openApp(sam), await openApp(alex)];
+  await expect(dishes(alexsPhone)).not.toBeChecked();
+
+  await dishes(samsPhone).click();
+
+  await expect(samsPhone.getByText(/ · Alex$/)).toBeVisible();
+  await expect(alexsPhone.getByText('Done by Sam')).toBeVisible();
+  await expect(alexsPhone.getByText(/ · You$/)).toBeVisible();
+  await expect(undo(alexsPhone)).toBeHidden();
+  expect((await group.household()).chores[0].next.assigneeId).toBe(alex.id);
+});
+
+test('check 10: a tick made offline shows at once and is paid exactly once', async ({ demo, openApp }) => {
+  const { sam, group, entries } = await flat(demo);
+  await group.chore('Dishes');
+  const page = await openApp(sam);
+  await expect(dishes(page)).toBeVisible();
+  await page.context().setOffline(true);
+
+  await dishes(page).click();
+
+  await expect(dishes(page)).toBeChecked();
+  await expect(page.getByText('1 change waiting to sync')).toBeVisible();
+  expect(await entries()).toEqual([]);
+  await page.context().setOffline(false);
+  await expect(page.getByText('waiting to sync')).toBeHidden();
+  await expect(balance(page, 10)).toBeVisible();
+  expect(await entries()).toEqual([10]);
+});
+
+test('a tick whose reply is lost survives a reload and counts once', async ({ demo, openApp }) => {
+  const { sam, group, entries } = await flat(demo);
+  await group.chore('Dishes');
+  const page = await openApp(sam);
+  await page.route('**/completions', (route) => route.fetch().then(() => route.abort()));
+
+  await dishes(page).click();
+  await expect.poll(entries).toEqual([10]);
+  await page.reload();
+
+  await expect(page.getByText('1 change waiting to sync')).toBeVisible();
+  await expect(balance(page, 10)).toBeVisible();
+  await page.unrouteAll({ behavior: 'ignoreErrors' });
+  await expect(page.getByText('waiting to sync')).toBeHidden({ timeout: 30_000 });
+  expect(await entries()).toEqual([10]);
+});
+
+test('a lost race takes the points back and names the winner until dismissed', async ({ demo, openApp }) => {
+  const { sam, alex, group } = await flat(demo);
+  const chore = await group.chore('Dishes');
+  const page = await openApp(sam);
+  await expect(dishes(page)).toBeVisible();
+  await page.context().setOffline(true);
+  await dishes(page).click();
+  await expect(balance(page, 10)).toBeVisible();
+
+  await group.complete(chore, alex);
+  await page.context().setOffline(false);
+
+  const notice = page.getByRole('alert').filter({ hasText: 'Dishes' });
+  await expect(notice).toContainText('Alex');
+  await expect(balance(page, 0)).toBeVisible();
+  await page.reload();
+  await notice.getByRole('button', { name: 'Dismiss' }).click();
+  await expect(notice).toBeHidden();
+});
+
+test('a tick can be undone for ten minutes', async ({ demo, openApp }) => {
+  const { sam, group, entries } = await flat(demo);
+  await group.chore('Dishes');
+  const page = await openApp(sam);
+
+  await dishes(page).click();
+  await undo(page).click();
+  await expect(balance(page, 0)).toContainText('0-day streak');
+  await dishes(page).click();
+  await expect.poll(entries).toEqual([10, -10, 10]);
+
+  await demo.setClock(addMs(START_OF_TEST, 15 * MINUTE_MS));
+  await expect(undo(page)).toBeHidden();
+  await expect(dishes(page)).toBeChecked();
+});
+
+test('an offline phone moves on to the next day, and both days are paid', async ({ demo, openApp }) => {
+  const { sam, group, entries } = await flat(demo);
+  await group.chore('Dishes');
+  const page = await openApp(sam);
+  await expect(dishes(page)).toBeVisible();
+  await page.context().setOffline(true);
+  await dishes(page).click();
+
+  await demo.setClock(addMs(START_OF_TEST, 24 * HOUR_MS));
+  await expect(dishes(page)).not.toBeChecked();
+  await dishes(page).click();
+
+  await expect(balance(page, 20)).toContainText('2-day streak');
+  await page.context().setOffline(false);
+  await expect.poll(entries).toEqual([10, 10]);
+});
