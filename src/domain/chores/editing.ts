@@ -7,6 +7,7 @@ import { chooseSeat, reseat, reseatForNewList } from './assignment';
 import { endDayProblem, lastClosed, type Chore, type ChoreFields } from './chore';
 import { pauseOn, pausesOf, type Rota } from './rota';
 import { withNewTurn, withTurnMoved } from './succession';
+import { hasPaidOn } from './target';
 import { NOT_CLOSED, type Turn } from './turn';
 
 const DATE_FIELDS = scheduleSchema.keyof().exclude(['endDay']).options;
@@ -78,7 +79,9 @@ export function replan(chore: Chore, rota: Rota): Chore {
   if (!chore.next) return chore;
   const { plannedDay, opensDay } = chore.next;
   // A planned day in the past lay in a pause, which has now ended whatever its dates said.
-  const pauseSoFar: DayRange = { from: plannedDay, until: addDays(rota.today, -1) };
+  // Today is out too if the chore has already paid, since the turn could then only be missed.
+  const until = hasPaidOn(chore, rota.today) ? rota.today : addDays(rota.today, -1);
+  const pauseSoFar: DayRange = { from: plannedDay, until };
   const dueDay = clearOfPauses(chore, plannedDay, [...pausesOf(chore, rota), pauseSoFar]);
   const shifted = opensDay && addDays(opensDay, daysBetween(chore.next.dueDay, dueDay));
   return { ...chore, next: reseat(chore, { ...chore.next, dueDay, opensDay: shifted }, rota) };

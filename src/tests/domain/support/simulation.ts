@@ -64,11 +64,11 @@ const ACTIONS = {
   leave: (rota, _, { userId }) =>
     userId === 'A'
       ? rota
-      : {
+      : replanned({
           ...rota,
           members: rota.members.filter((member) => member.userId !== userId),
           chores: rota.chores.map((chore) => withoutMember(chore, userId)),
-        },
+        }),
 };
 
 const action = fc.record({
