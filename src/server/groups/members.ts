@@ -48,6 +48,8 @@ export async function removeMember(scope: WriteScope, userId: string) {
     status: isLeaving ? 'left' : 'removed',
     removedInVersion: isLeaving ? null : scope.group.version,
   });
+  // Everyone who is left may be away, which pauses the group.
+  await replanChores({ ...scope, members: scope.members.filter((other) => other !== member) });
   return {};
 }
 
