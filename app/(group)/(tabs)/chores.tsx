@@ -1,5 +1,5 @@
-import { Page } from '@/mobile/components/Page';
+import { ChoresScreen } from '@/mobile/screens/chores/list/ChoresScreen';
 
 export default function ChoresRoute() {
-  return <Page title="Chores" />;
+  return <ChoresScreen />;
 }

@@ -1,0 +1,65 @@
+import { router } from 'expo-router';
+import { formatDate, formatRelativeDay } from '@/domain/days/format';
+import type { HouseholdChore } from '@/domain/groups/household';
+import { Banner } from '@/mobile/components/Banner';
+import { Button } from '@/mobile/components/Button';
+import { Card } from '@/mobile/components/Card';
+import { IconButton } from '@/mobile/components/IconButton';
+import { Page } from '@/mobile/components/Page';
+import { PagedList } from '@/mobile/components/PagedList';
+import { QueryView } from '@/mobile/components/QueryView';
+import { Row } from '@/mobile/components/Row';
+import { Section } from '@/mobile/components/Section';
+import { Text } from '@/mobile/components/Text';
+import { optionsFor, toHistoryEntry } from '@/mobile/controllers/choreDetail';
+import { useHousehold } from '@/mobile/hooks/useHousehold';
+import { useServerPages } from '@/mobile/hooks/useServerData';
+import { useTicks } from '@/mobile/hooks/useTicks';
+import { historyDayOf } from '@/domain/chores/turn';
+import { TurnAvatar } from '../TurnAvatar';
+import { ChoreSummary } from './ChoreSummary';
+
+export function ChoreScreen({ chore }: { chore: HouseholdChore }) {
+  const { household, groupId, me, busy, refresh } = useHousehold();
+  const { today, windowStart } = household;
+  const { tick } = useTicks();
+  const history = useServerPages('getChoreHistory', { groupId, choreId: chore.id });
+  const { opensDay } = optionsFor(chore, household, me);
+
+  const fetched = history.data?.pages.flatMap((page) => page.items) ?? [];
+  // Cached pages can be older than the window that applies now.
+  const visible = fetched.filter((item) => windowStart === null || historyDayOf(item) >= windowStart);
+  const hasOlder = visible.length < fetched.length || history.data?.pages.at(-1)?.hasOlder;
+
+  return (
+    <Page
+      title="Chore"
+      scroll={false}
+      busy={busy}
+      action={<IconButton icon="create-outline" label="Edit chore" onPress={() => router.push(`/chore/${chore.id}/edit`)} />}
+      footer={
+        opensDay &&
+        (opensDay <= today ? (
+          <Button label="Complete" icon="checkmark" onPress={() => void tick(chore)} />
+        ) : (
+          <Text tone="muted" centred>{`The next turn opens ${formatRelativeDay(opensDay, today)}.`}</Text>
+        ))
+      }
+    >
+      <PagedList
+        data={visible.map((item) => toHistoryEntry(item, household))}
+        keyExtractor={(entry) => entry.key}
+        renderItem={({ item: { title, detail, figure, doer, isMissed } }) => (
+          <Card rows>
+            <Row {...{ title, detail, figure }} leading={<TurnAvatar person={doer} icon={isMissed ? 'close-outline' : 'play-skip-forward-outline'} tone={isMissed ? 'bad' : 'muted'} />} />
+          </Card>
+        )}
+        paging={history}
+        onRefresh={() => Promise.all([refresh(), history.refetch()])}
+        header={<><ChoreSummary chore={chore} /><Section label="History" /></>}
+        empty={<QueryView query={history}>{() => <Text tone="muted">Turns show up here once they are done, skipped or missed.</Text>}</QueryView>}
+        footer={hasOlder && windowStart && <Banner icon="lock-closed-outline" message={`A free group sees history from ${formatDate(windowStart, today)}. Older turns are kept, and Plus shows them.`} />}
+      />
+    </Page>
+  );
+}

@@ -1,0 +1,97 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { randomUUID } from 'expo-crypto';
+import { useState } from 'react';
+import { FormProvider, useForm, type FieldErrors, type FieldPath } from 'react-hook-form';
+import type { Chore } from '@/domain/chores/chore';
+import { canManageChores } from '@/domain/groups/permissions';
+import { Banner } from '@/mobile/components/Banner';
+import { Button } from '@/mobile/components/Button';
+import { Disclosure } from '@/mobile/components/Disclosure';
+import { EmptyState } from '@/mobile/components/EmptyState';
+import { FormChips } from '@/mobile/components/fields/FormChips';
+import { FormStepper } from '@/mobile/components/fields/FormStepper';
+import { FormText } from '@/mobile/components/fields/FormText';
+import { Page } from '@/mobile/components/Page';
+import { goBack } from '@/mobile/components/PageHeader';
+import { blankDraft, choreDraftSchema, draftOf, editsIn, fieldsOf, type ChoreDraft } from '@/mobile/controllers/choreDraft';
+import { useAction } from '@/mobile/hooks/useAction';
+import { useHousehold } from '@/mobile/hooks/useHousehold';
+import { useLeaveGuard } from '@/mobile/hooks/useLeaveGuard';
+import { api } from '@/mobile/services/api';
+import { showToast } from '@/mobile/state/toast';
+import { DraftPreview } from './DraftPreview';
+import { RepeatDetails, RepeatFields } from './RepeatFields';
+import { SharingFields } from './SharingFields';
+
+/** The field at fault may be scrolled out of sight of the pinned button. */
+function announceErrors(errors: FieldErrors<ChoreDraft>) {
+  if (!errors.name) showToast({ message: 'Not saved. Check the fields marked in red.', tone: 'bad' });
+}
+
+/** Edits the chore, or adds one when none is given. */
+export function ChoreEditor({ chore }: { chore?: Chore }) {
+  const { household, groupId, me } = useHousehold();
+  const [opened] = useState(() => (chore ? draftOf(chore) : blankDraft(household.today)));
+  const [clientId] = useState(randomUUID);
+  const form = useForm({ defaultValues: opened, resolver: zodResolver(choreDraftSchema), mode: 'onTouched' });
+  const { control, formState: { errors, isDirty } } = form;
+  const leave = useLeaveGuard(isDirty);
+  const canManage = canManageChores(me, household);
+
+  const save = useAction(
+    async (draft: ChoreDraft) =>
+      chore
+        ? api('updateChore', { groupId, choreId: chore.id, body: editsIn(draft, opened) })
+        : api('createChore', { groupId, body: { ...fieldsOf(draft), clientId } }),
+    {
+      onDone() {
+        showToast({ message: chore ? 'Changes saved' : 'Chore added', tone: 'good' });
+        leave(goBack);
+      },
+      onFieldError(field, message) {
+        form.setError(field as FieldPath<ChoreDraft>, { message });
+        announceErrors({});
+      },
+    },
+  );
+
+  if (!chore && !canManage) {
+    return (
+      <Page title="New chore">
+        <EmptyState icon="lock-closed-outline" title="Admins add chores here" message="Ask one to add it, or to let everyone manage chores." />
+      </Page>
+    );
+  }
+
+  const rooms = [{ value: null, label: 'No room' }, ...household.rooms.map(({ id, name }) => ({ value: id, label: name }))];
+  const room = rooms.length > 1 && <FormChips control={control} name="roomId" label="Room" scroll options={rooms} />;
+  const notes = <FormText control={control} name="notes" label="Notes" placeholder="Anything worth knowing" multiline />;
+  const submit = form.handleSubmit((draft) => save.run(draft), announceErrors);
+
+  return (
+    <FormProvider {...form}>
+      <Page title={chore ? 'Edit chore' : 'New chore'} footer={<Button label="Save" busy={save.busy} onPress={() => void submit()} />}>
+        <FormText control={control} name="name" label="Name" placeholder="Take the bins out" />
+        {canManage ? (
+          <>
+            <RepeatFields />
+            <SharingFields />
+            <FormStepper control={control} name="points" label="Points" min={1} max={100} />
+            {room}
+            <Disclosure label="More options" summary="Notes and the finer points of the schedule" reveal={Boolean(errors.interval ?? errors.startDay ?? errors.endDay ?? errors.notes)}>
+              <RepeatDetails />
+              {notes}
+            </Disclosure>
+            <DraftPreview opened={opened} saved={chore} />
+          </>
+        ) : (
+          <>
+            {room}
+            {notes}
+            <Banner message="An admin sets the points, the schedule and who does it." />
+          </>
+        )}
+      </Page>
+    </FormProvider>
+  );
+}

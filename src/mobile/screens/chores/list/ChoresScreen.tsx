@@ -1,0 +1,89 @@
+import { router } from 'expo-router';
+import { useMemo, useState } from 'react';
+import { isLive } from '@/domain/chores/chore';
+import { canManageChores } from '@/domain/groups/permissions';
+import { countOf } from '@/domain/words';
+import { Button } from '@/mobile/components/Button';
+import { EmptyState } from '@/mobile/components/EmptyState';
+import { IconButton } from '@/mobile/components/IconButton';
+import { Page } from '@/mobile/components/Page';
+import { PagedList } from '@/mobile/components/PagedList';
+import { QueryView } from '@/mobile/components/QueryView';
+import { Section } from '@/mobile/components/Section';
+import { filterChores, listChores, NO_FILTER } from '@/mobile/controllers/choreList';
+import { useHousehold } from '@/mobile/hooks/useHousehold';
+import { useServerPages } from '@/mobile/hooks/useServerData';
+import { ChoreFilters } from './ChoreFilters';
+import { ChoreListRow } from './ChoreListRow';
+
+const addChore = () => router.push('/chore/new');
+const openStarters = () => router.push('/chore/starters');
+
+export function ChoresScreen() {
+  const { household, groupId, me, busy, refresh } = useHousehold();
+  const [filter, setFilter] = useState(NO_FILTER);
+  const [showPast, setShowPast] = useState(false);
+  const past = useServerPages('listPastChores', { groupId }, { enabled: showPast });
+  const canAdd = canManageChores(me, household);
+
+  const all = useMemo(() => {
+    const chores = showPast ? past.data?.pages.flatMap((page) => page.items) : household.chores.filter(isLive);
+    return listChores(chores ?? [], household);
+  }, [showPast, past.data, household]);
+  const shown = filterChores(all, filter);
+
+  function whenEmpty() {
+    if (all.length > 0) {
+      return (
+        <EmptyState icon="search-outline" title="No chores match" message="Try another word, person or room.">
+          <Button label="Clear filters" variant="secondary" onPress={() => setFilter(NO_FILTER)} />
+        </EmptyState>
+      );
+    }
+    if (!showPast) return <NoChores canAdd={canAdd} />;
+    return (
+      <QueryView query={past}>
+        {() => <EmptyState icon="archive-outline" title="Nothing archived" message="Archived and finished chores are kept here, with their history." />}
+      </QueryView>
+    );
+  }
+
+  return (
+    <Page title="Chores" scroll={false} busy={busy} action={canAdd ? <IconButton icon="add" label="New chore" filled onPress={addChore} /> : undefined}>
+      <PagedList
+        data={shown}
+        keyExtractor={({ chore }) => chore.id}
+        renderItem={({ item }) => <ChoreListRow item={item} />}
+        paging={showPast ? past : undefined}
+        onRefresh={showPast ? past.refetch : refresh}
+        header={
+          <>
+            <ChoreFilters filter={filter} onChange={setFilter} showPast={showPast} onShowPast={setShowPast} />
+            {shown.length > 0 && (
+              <Section
+                label={showPast ? 'Archived and finished' : countOf(shown.length, 'chore')}
+                action={showPast ? undefined : { label: 'Upcoming', onPress: () => router.push('/upcoming') }}
+              />
+            )}
+          </>
+        }
+        empty={whenEmpty()}
+        footer={canAdd && !showPast && shown.length > 0 && <Button label="Browse starter chores" variant="quiet" compact onPress={openStarters} />}
+      />
+    </Page>
+  );
+}
+
+function NoChores({ canAdd }: { canAdd: boolean }) {
+  const message = canAdd ? 'Pick some common ones, or write your own.' : 'They show up here once an admin adds them.';
+  return (
+    <EmptyState icon="checkbox-outline" title="No chores yet" message={message}>
+      {canAdd && (
+        <>
+          <Button label="Browse starter chores" onPress={openStarters} />
+          <Button label="Write your own" variant="secondary" onPress={addChore} />
+        </>
+      )}
+    </EmptyState>
+  );
+}
