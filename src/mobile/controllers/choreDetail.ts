@@ -18,7 +18,9 @@ export function optionsFor(chore: Chore, household: Household, me: Member) {
   const { turn } = standingOf(chore, household);
   const mayRearrange = next !== null && canRearrangeTurn(me, next);
   const takers = next
-    ? household.members.filter(({ userId }) => userId !== next.assigneeId && isAvailable(userId, next.dueDay, household))
+    ? household.members.filter(
+        ({ userId }) => userId !== next.assigneeId && isAvailable(userId, next.dueDay, household),
+      )
     : [];
   return {
     opensDay: turn && tickableFrom(chore, turn, today),
@@ -56,8 +58,12 @@ export function toHistoryEntry(item: HistoryItem, household: Household) {
   const name = (userId: string | null) => assigneeName(household, userId);
   const day = capitalised(formatRelativeDay(historyDayOf(item), household.today));
   const isDone = item.state === 'done';
-  const notes = isDone ? completionNotes(item, household) : [item.assigneeId && `${name(item.assigneeId)}’s turn`];
-  const voids = item.voided.map(({ userId, voidedBy, reason }) => `${name(voidedBy)} voided ${name(userId)}’s tick: ${reason}`);
+  const notes = isDone
+    ? completionNotes(item, household)
+    : [item.assigneeId && `${name(item.assigneeId)}’s turn`];
+  const voids = item.voided.map(
+    ({ userId, voidedBy, reason }) => `${name(voidedBy)} voided ${name(userId)}’s tick: ${reason}`,
+  );
   return {
     key: String(item.number),
     isMissed: item.state === 'missed',

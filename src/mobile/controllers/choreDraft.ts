@@ -1,6 +1,11 @@
 import { z } from 'zod';
 import {
-  CHORE_DEFAULTS, choreFieldsSchema, endDayProblem, overdueTurn, type Chore, type ChoreFields,
+  CHORE_DEFAULTS,
+  choreFieldsSchema,
+  endDayProblem,
+  overdueTurn,
+  type Chore,
+  type ChoreFields,
 } from '@/domain/chores/chore';
 import { changedFields, createChore, editChore } from '@/domain/chores/editing';
 import { previewTurns } from '@/domain/chores/projection';
@@ -31,13 +36,25 @@ export type Repeat = Schedule['rrule'] | 'once';
 
 export const blankDraft = (today: Day): ChoreDraft => ({
   ...CHORE_DEFAULTS,
-  name: '', points: 10, rrule: 'weekly', interval: 1, startDay: today,
-  assigneeIds: [], rotate: false, once: false, sharing: 'anyone',
+  name: '',
+  points: 10,
+  rrule: 'weekly',
+  interval: 1,
+  startDay: today,
+  assigneeIds: [],
+  rotate: false,
+  once: false,
+  sharing: 'anyone',
 });
 
 export function draftOf(chore: Chore): ChoreDraft {
   const once = isOneOff(chore);
-  return { ...choreFieldsSchema.parse(chore), endDay: once ? null : chore.endDay, once, sharing: sharingOf(chore) };
+  return {
+    ...choreFieldsSchema.parse(chore),
+    endDay: once ? null : chore.endDay,
+    once,
+    sharing: sharingOf(chore),
+  };
 }
 
 export function fieldsOf({ once, sharing, ...fields }: ChoreDraft): ChoreFields {
@@ -45,7 +62,8 @@ export function fieldsOf({ once, sharing, ...fields }: ChoreDraft): ChoreFields 
 }
 
 /** Only what this person changed, so that someone else's edit to another field survives. */
-export const editsIn = (draft: ChoreDraft, opened: ChoreDraft) => changedFields(fieldsOf(opened), fieldsOf(draft));
+export const editsIn = (draft: ChoreDraft, opened: ChoreDraft) =>
+  changedFields(fieldsOf(opened), fieldsOf(draft));
 
 /** What else changes with the kind of repeat, so that no hidden field keeps a value from another kind. */
 export function repeatChoice(repeat: Repeat): Partial<ChoreDraft> {
@@ -62,7 +80,12 @@ export function sharingChoice(sharing: Sharing, chosenIds: string[], myId: strin
 const previewableSchema = choreDraftSchema.transform(fieldsOf);
 
 /** The rule in words and the coming turns, by the server's own rules. Null while the schedule is not valid. */
-export function previewDraft(draft: ChoreDraft, opened: ChoreDraft, saved: Chore | undefined, household: Household) {
+export function previewDraft(
+  draft: ChoreDraft,
+  opened: ChoreDraft,
+  saved: Chore | undefined,
+  household: Household,
+) {
   const { today } = household;
   // What has no bearing on dates must not hold up the preview while it is being typed.
   const points = choreFieldsSchema.shape.points.catch(opened.points).parse(draft.points);
@@ -71,7 +94,9 @@ export function previewDraft(draft: ChoreDraft, opened: ChoreDraft, saved: Chore
   if (!fields) return null;
   const rule = describeSchedule(fields, today);
   const chore = orRefusal(() =>
-    saved ? editChore(saved, changedFields(fieldsOf(opened), fields), household) : createChore('draft', fields, household),
+    saved
+      ? editChore(saved, changedFields(fieldsOf(opened), fields), household)
+      : createChore('draft', fields, household),
   );
   if (chore instanceof Refusal) return { rule, turns: [], note: chore.message };
 

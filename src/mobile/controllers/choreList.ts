@@ -7,7 +7,11 @@ export type ChoreFilter = { search: string; roomId: string | null; userId: strin
 export const NO_FILTER: ChoreFilter = { search: '', roomId: null, userId: null };
 
 /** Ignores case and Latin accents, so that "cafe" finds "Café". */
-const searchable = (text: string) => text.normalize('NFKD').replace(/[\u0300-\u036f]/g, '').toLowerCase();
+const searchable = (text: string) =>
+  text
+    .normalize('NFKD')
+    .replace(/[\u0300-\u036f]/g, '')
+    .toLowerCase();
 
 function toListItem(chore: Chore, household: Household) {
   const { turn, isLate, status } = standingOf(chore, household);
@@ -31,7 +35,9 @@ export const listChores = (chores: Chore[], household: Household) =>
     .map((chore) => toListItem(chore, household))
     .sort(
       (a, b) =>
-        Number(b.isLate) - Number(a.isLate) || a.dueDay.localeCompare(b.dueDay) || a.chore.name.localeCompare(b.chore.name),
+        Number(b.isLate) - Number(a.isLate) ||
+        a.dueDay.localeCompare(b.dueDay) ||
+        a.chore.name.localeCompare(b.chore.name),
     );
 
 /** A person's chores are those they are on for now, and those they take turns at. */

@@ -23,7 +23,8 @@ export function sharingOf({ assigneeIds, rotate, fair }: ChoreFields): Sharing {
 export const assigneeName = (household: Household, userId: string | null) =>
   userId ? personIn(household, userId).displayName : 'Anyone';
 
-export const roomNameOf = ({ roomId }: Chore, { rooms }: Household) => rooms.find(({ id }) => id === roomId)?.name;
+export const roomNameOf = ({ roomId }: Chore, { rooms }: Household) =>
+  rooms.find(({ id }) => id === roomId)?.name;
 
 /** Where a chore stands today, and who is on. */
 export function standingOf(chore: Chore, household: Household) {
@@ -31,8 +32,11 @@ export function standingOf(chore: Chore, household: Household) {
   const turn = chore.archived ? null : turnToClose(chore, today);
   if (!turn) return { turn, isLate: false, status: chore.archived ? 'Archived' : 'Finished' };
   const missed = overdueTurn(chore);
-  if (missed) return { turn, isLate: true, status: `Overdue since ${formatRelativeDay(missed.dueDay, today)}` };
+  if (missed)
+    return { turn, isLate: true, status: `Overdue since ${formatRelativeDay(missed.dueDay, today)}` };
   const pause = pauseOn(today, chore, household);
-  const status = pause ? `Paused until ${formatDate(pause.until, today)}` : `Due ${formatRelativeDay(turn.dueDay, today)}`;
+  const status = pause
+    ? `Paused until ${formatDate(pause.until, today)}`
+    : `Due ${formatRelativeDay(turn.dueDay, today)}`;
   return { turn, isLate: false, status };
 }

@@ -22,5 +22,12 @@ export function TurnAvatar({ person, icon, tone = 'muted' }: Props) {
 }
 
 const useStyles = makeStyles((palette) => ({
-  disc: { width: 40, height: 40, alignItems: 'center', justifyContent: 'center', borderRadius: radius.round, backgroundColor: palette.fill },
+  disc: {
+    width: 40,
+    height: 40,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radius.round,
+    backgroundColor: palette.fill,
+  },
 }));

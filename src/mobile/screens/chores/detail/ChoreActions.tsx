@@ -18,7 +18,11 @@ export function ChoreActions({ chore }: { chore: Chore }) {
   const { household, me } = useHousehold();
   const [sheet, setSheet] = useState<'postpone' | 'pause' | null>(null);
   const commands = useChoreCommands(chore);
-  const { skippable, postponeWithin, handOverTo, canTake, canManage, pause } = optionsFor(chore, household, me);
+  const { skippable, postponeWithin, handOverTo, canTake, canManage, pause } = optionsFor(
+    chore,
+    household,
+    me,
+  );
   const { today } = household;
   const { next } = chore;
   const close = () => setSheet(null);
@@ -26,19 +30,36 @@ export function ChoreActions({ chore }: { chore: Chore }) {
   const chooseTaker = (turn: Turn) =>
     showActions({
       title: `Hand the turn due ${formatRelativeDay(turn.dueDay, today)} to`,
-      actions: handOverTo.map((member) => ({ label: member.displayName, icon: 'person-outline', onPress: () => commands.handOver(turn, member) })),
+      actions: handOverTo.map((member) => ({
+        label: member.displayName,
+        icon: 'person-outline',
+        onPress: () => commands.handOver(turn, member),
+      })),
     });
 
   const button = (label: string, icon: IconName, onPress: () => void) => (
-    <Button {...{ label, icon, onPress }} variant="secondary" compact disabled={commands.busy} style={styles.button} />
+    <Button
+      {...{ label, icon, onPress }}
+      variant="secondary"
+      compact
+      disabled={commands.busy}
+      style={styles.button}
+    />
   );
 
   return (
     <>
-      {pause && <Banner icon="pause-outline" message={`Paused from ${formatDate(pause.from, today)} to ${formatDate(pause.until, today)}.`} />}
+      {pause && (
+        <Banner
+          icon="pause-outline"
+          message={`Paused from ${formatDate(pause.from, today)} to ${formatDate(pause.until, today)}.`}
+        />
+      )}
       <View style={styles.buttons}>
         {postponeWithin && button('Postpone', 'time-outline', () => setSheet('postpone'))}
-        {next && handOverTo.length > 0 && button('Hand over', 'swap-horizontal-outline', () => chooseTaker(next))}
+        {next &&
+          handOverTo.length > 0 &&
+          button('Hand over', 'swap-horizontal-outline', () => chooseTaker(next))}
         {next && canTake && button('Take it', 'hand-left-outline', () => commands.handOver(next, me))}
         {skippable && button('Skip', 'play-skip-forward-outline', () => void commands.skip(skippable))}
         {canManage && next && !pause && button('Pause', 'pause-outline', () => setSheet('pause'))}
@@ -46,7 +67,15 @@ export function ChoreActions({ chore }: { chore: Chore }) {
         {canManage && !chore.archived && button('Archive', 'archive-outline', () => void commands.archive())}
         {canManage && chore.archived && button('Restore', 'arrow-undo-outline', commands.restore)}
       </View>
-      {next && postponeWithin && <PostponeSheet open={sheet === 'postpone'} chore={chore} dueDay={next.dueDay} within={postponeWithin} onClose={close} />}
+      {next && postponeWithin && (
+        <PostponeSheet
+          open={sheet === 'postpone'}
+          chore={chore}
+          dueDay={next.dueDay}
+          within={postponeWithin}
+          onClose={close}
+        />
+      )}
       <DayRangeSheet
         open={sheet === 'pause'}
         title="Pause this chore"

@@ -36,7 +36,13 @@ export function ChoreScreen({ chore }: { chore: HouseholdChore }) {
       title="Chore"
       scroll={false}
       busy={busy}
-      action={<IconButton icon="create-outline" label="Edit chore" onPress={() => router.push(`/chore/${chore.id}/edit`)} />}
+      action={
+        <IconButton
+          icon="create-outline"
+          label="Edit chore"
+          onPress={() => router.push(`/chore/${chore.id}/edit`)}
+        />
+      }
       footer={
         opensDay &&
         (opensDay <= today ? (
@@ -51,14 +57,40 @@ export function ChoreScreen({ chore }: { chore: HouseholdChore }) {
         keyExtractor={(entry) => entry.key}
         renderItem={({ item: { title, detail, figure, doer, isMissed } }) => (
           <Card rows>
-            <Row {...{ title, detail, figure }} leading={<TurnAvatar person={doer} icon={isMissed ? 'close-outline' : 'play-skip-forward-outline'} tone={isMissed ? 'bad' : 'muted'} />} />
+            <Row
+              {...{ title, detail, figure }}
+              leading={
+                <TurnAvatar
+                  person={doer}
+                  icon={isMissed ? 'close-outline' : 'play-skip-forward-outline'}
+                  tone={isMissed ? 'bad' : 'muted'}
+                />
+              }
+            />
           </Card>
         )}
         paging={history}
         onRefresh={() => Promise.all([refresh(), history.refetch()])}
-        header={<><ChoreSummary chore={chore} /><Section label="History" /></>}
-        empty={<QueryView query={history}>{() => <Text tone="muted">Turns show up here once they are done, skipped or missed.</Text>}</QueryView>}
-        footer={hasOlder && windowStart && <Banner icon="lock-closed-outline" message={`A free group sees history from ${formatDate(windowStart, today)}. Older turns are kept, and Plus shows them.`} />}
+        header={
+          <>
+            <ChoreSummary chore={chore} />
+            <Section label="History" />
+          </>
+        }
+        empty={
+          <QueryView query={history}>
+            {() => <Text tone="muted">Turns show up here once they are done, skipped or missed.</Text>}
+          </QueryView>
+        }
+        footer={
+          hasOlder &&
+          windowStart && (
+            <Banner
+              icon="lock-closed-outline"
+              message={`A free group sees history from ${formatDate(windowStart, today)}. Older turns are kept, and Plus shows them.`}
+            />
+          )
+        }
       />
     </Page>
   );

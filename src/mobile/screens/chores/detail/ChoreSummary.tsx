@@ -10,7 +10,13 @@ import { Row } from '@/mobile/components/Row';
 import { Section } from '@/mobile/components/Section';
 import { Text } from '@/mobile/components/Text';
 import { turnChanges } from '@/mobile/controllers/choreDetail';
-import { assigneeName, roomNameOf, SHARING_WORDS, sharingOf, standingOf } from '@/mobile/controllers/choreWords';
+import {
+  assigneeName,
+  roomNameOf,
+  SHARING_WORDS,
+  sharingOf,
+  standingOf,
+} from '@/mobile/controllers/choreWords';
 import { useHousehold } from '@/mobile/hooks/useHousehold';
 import { TurnAvatar } from '../TurnAvatar';
 import { ChoreActions } from './ChoreActions';
@@ -22,7 +28,11 @@ export function ChoreSummary({ chore }: { chore: Chore }) {
   const { next } = chore;
   const { status } = standingOf(chore, household);
   const sharing = sharingOf(chore);
-  const facts = [describeSchedule(chore, today), roomNameOf(chore, household), countOf(chore.points, 'point')];
+  const facts = [
+    describeSchedule(chore, today),
+    roomNameOf(chore, household),
+    countOf(chore.points, 'point'),
+  ];
 
   return (
     <>
@@ -31,15 +41,25 @@ export function ChoreSummary({ chore }: { chore: Chore }) {
         <Card rows>
           <Row
             title={`${assigneeName(household, next.assigneeId)}’s turn`}
-            detail={[`Next due ${formatRelativeDay(next.dueDay, today)}`, ...turnChanges(next, household)].join(' · ')}
-            leading={<TurnAvatar person={next.assigneeId ? personIn(household, next.assigneeId) : null} icon="people-outline" />}
+            detail={[
+              `Next due ${formatRelativeDay(next.dueDay, today)}`,
+              ...turnChanges(next, household),
+            ].join(' · ')}
+            leading={
+              <TurnAvatar
+                person={next.assigneeId ? personIn(household, next.assigneeId) : null}
+                icon="people-outline"
+              />
+            }
           />
         </Card>
       )}
       <ChoreActions chore={chore} />
       {chore.notes !== '' && (
         <Section label="Notes">
-          <Card><Text selectable>{chore.notes}</Text></Card>
+          <Card>
+            <Text selectable>{chore.notes}</Text>
+          </Card>
         </Section>
       )}
       {(sharing === 'rotation' || sharing === 'fair') && (
@@ -50,11 +70,19 @@ export function ChoreSummary({ chore }: { chore: Chore }) {
                 key={userId}
                 title={assigneeName(household, userId)}
                 leading={<TurnAvatar person={personIn(household, userId)} icon="person-outline" />}
-                trailing={next?.holderId === userId && <Badge label={next.assigneeId === userId ? 'Up next' : 'Handed over'} />}
+                trailing={
+                  next?.holderId === userId && (
+                    <Badge label={next.assigneeId === userId ? 'Up next' : 'Handed over'} />
+                  )
+                }
               />
             ))}
           </Card>
-          {sharing === 'fair' && <Text variant="caption" tone="muted">{SHARING_WORDS.fair.hint}</Text>}
+          {sharing === 'fair' && (
+            <Text variant="caption" tone="muted">
+              {SHARING_WORDS.fair.hint}
+            </Text>
+          )}
         </Section>
       )}
     </>

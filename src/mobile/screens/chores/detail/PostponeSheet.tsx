@@ -30,7 +30,10 @@ export function PostponeSheet({ open, ...form }: Props & { open: boolean }) {
 }
 
 function PostponeForm({ chore, dueDay, within, onClose }: Props) {
-  const { groupId, household: { today } } = useHousehold();
+  const {
+    groupId,
+    household: { today },
+  } = useHousehold();
   const [toDay, setToDay] = useState<Day | null>(within.from);
   const [error, setError] = useState<string>();
   const postpone = useAction(
@@ -42,7 +45,10 @@ function PostponeForm({ chore, dueDay, within, onClose }: Props) {
     { onFieldError: (_, message) => setError(message) },
   );
   const lastChip = earlierOf(within.until, addDays(within.from, DAYS_AS_CHIPS - 1));
-  const chips = daysIn({ from: within.from, until: lastChip }).map((day) => ({ value: day, label: formatDay(day, today) }));
+  const chips = daysIn({ from: within.from, until: lastChip }).map((day) => ({
+    value: day,
+    label: formatDay(day, today),
+  }));
   const hasLaterDays = lastChip < within.until;
 
   function pick(day: Day | null) {
@@ -53,9 +59,28 @@ function PostponeForm({ chore, dueDay, within, onClose }: Props) {
   return (
     <>
       <Text tone="muted">{`It is due ${formatRelativeDay(dueDay, today)}. Only this turn moves.`}</Text>
-      <ChipGroup label="Move to" options={chips} value={toDay} onChange={pick} error={hasLaterDays ? undefined : error} />
-      {hasLaterDays && <DayField label="Or another day" value={toDay} onChange={pick} min={within.from} max={within.until} error={error} />}
-      <Button label="Move turn" busy={postpone.busy} onPress={() => (toDay ? postpone.run(toDay) : setError('Choose a day.'))} />
+      <ChipGroup
+        label="Move to"
+        options={chips}
+        value={toDay}
+        onChange={pick}
+        error={hasLaterDays ? undefined : error}
+      />
+      {hasLaterDays && (
+        <DayField
+          label="Or another day"
+          value={toDay}
+          onChange={pick}
+          min={within.from}
+          max={within.until}
+          error={error}
+        />
+      )}
+      <Button
+        label="Move turn"
+        busy={postpone.busy}
+        onPress={() => (toDay ? postpone.run(toDay) : setError('Choose a day.'))}
+      />
     </>
   );
 }

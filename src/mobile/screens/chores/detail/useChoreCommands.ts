@@ -13,11 +13,17 @@ import { showToast } from '@/mobile/state/toast';
 export function useChoreCommands(chore: Chore) {
   const { groupId, household, me } = useHousehold();
   const ids = { groupId, choreId: chore.id };
-  const { run, busy } = useAction(({ send, message }: { send(): Promise<unknown>; message: string }) => send().then(() => message), {
-    onDone: (message) => showToast({ message }),
-  });
+  const { run, busy } = useAction(
+    ({ send, message }: { send(): Promise<unknown>; message: string }) => send().then(() => message),
+    {
+      onDone: (message) => showToast({ message }),
+    },
+  );
   const setArchived = (archived: boolean) =>
-    run({ send: () => api('updateChore', { ...ids, body: { archived } }), message: archived ? 'Chore archived' : 'Chore restored' });
+    run({
+      send: () => api('updateChore', { ...ids, body: { archived } }),
+      message: archived ? 'Chore archived' : 'Chore restored',
+    });
 
   return {
     busy,

@@ -13,7 +13,14 @@ import { FormStepper } from '@/mobile/components/fields/FormStepper';
 import { FormText } from '@/mobile/components/fields/FormText';
 import { Page } from '@/mobile/components/Page';
 import { goBack } from '@/mobile/components/PageHeader';
-import { blankDraft, choreDraftSchema, draftOf, editsIn, fieldsOf, type ChoreDraft } from '@/mobile/controllers/choreDraft';
+import {
+  blankDraft,
+  choreDraftSchema,
+  draftOf,
+  editsIn,
+  fieldsOf,
+  type ChoreDraft,
+} from '@/mobile/controllers/choreDraft';
 import { useAction } from '@/mobile/hooks/useAction';
 import { useHousehold } from '@/mobile/hooks/useHousehold';
 import { useLeaveGuard } from '@/mobile/hooks/useLeaveGuard';
@@ -34,7 +41,10 @@ export function ChoreEditor({ chore }: { chore?: Chore }) {
   const [opened] = useState(() => (chore ? draftOf(chore) : blankDraft(household.today)));
   const [clientId] = useState(randomUUID);
   const form = useForm({ defaultValues: opened, resolver: zodResolver(choreDraftSchema), mode: 'onTouched' });
-  const { control, formState: { errors, isDirty } } = form;
+  const {
+    control,
+    formState: { errors, isDirty },
+  } = form;
   const leave = useLeaveGuard(isDirty);
   const canManage = canManageChores(me, household);
 
@@ -58,19 +68,33 @@ export function ChoreEditor({ chore }: { chore?: Chore }) {
   if (!chore && !canManage) {
     return (
       <Page title="New chore">
-        <EmptyState icon="lock-closed-outline" title="Admins add chores here" message="Ask one to add it, or to let everyone manage chores." />
+        <EmptyState
+          icon="lock-closed-outline"
+          title="Admins add chores here"
+          message="Ask one to add it, or to let everyone manage chores."
+        />
       </Page>
     );
   }
 
-  const rooms = [{ value: null, label: 'No room' }, ...household.rooms.map(({ id, name }) => ({ value: id, label: name }))];
-  const room = rooms.length > 1 && <FormChips control={control} name="roomId" label="Room" scroll options={rooms} />;
-  const notes = <FormText control={control} name="notes" label="Notes" placeholder="Anything worth knowing" multiline />;
+  const rooms = [
+    { value: null, label: 'No room' },
+    ...household.rooms.map(({ id, name }) => ({ value: id, label: name })),
+  ];
+  const room = rooms.length > 1 && (
+    <FormChips control={control} name="roomId" label="Room" scroll options={rooms} />
+  );
+  const notes = (
+    <FormText control={control} name="notes" label="Notes" placeholder="Anything worth knowing" multiline />
+  );
   const submit = form.handleSubmit((draft) => save.run(draft), announceErrors);
 
   return (
     <FormProvider {...form}>
-      <Page title={chore ? 'Edit chore' : 'New chore'} footer={<Button label="Save" busy={save.busy} onPress={() => void submit()} />}>
+      <Page
+        title={chore ? 'Edit chore' : 'New chore'}
+        footer={<Button label="Save" busy={save.busy} onPress={() => void submit()} />}
+      >
         <FormText control={control} name="name" label="Name" placeholder="Take the bins out" />
         {canManage ? (
           <>
@@ -78,7 +102,11 @@ export function ChoreEditor({ chore }: { chore?: Chore }) {
             <SharingFields />
             <FormStepper control={control} name="points" label="Points" min={1} max={100} />
             {room}
-            <Disclosure label="More options" summary="Notes and the finer points of the schedule" reveal={Boolean(errors.interval ?? errors.startDay ?? errors.endDay ?? errors.notes)}>
+            <Disclosure
+              label="More options"
+              summary="Notes and the finer points of the schedule"
+              reveal={Boolean(errors.interval ?? errors.startDay ?? errors.endDay ?? errors.notes)}
+            >
               <RepeatDetails />
               {notes}
             </Disclosure>

@@ -16,14 +16,22 @@ export function DraftPreview({ opened, saved }: { opened: ChoreDraft; saved?: Ch
       <Card>
         {preview ? (
           <>
-            <Text variant="strong" aria-live="polite">{preview.rule}</Text>
+            <Text variant="strong" aria-live="polite">
+              {preview.rule}
+            </Text>
             {preview.turns.map(({ day, who }) => (
               <View key={day} accessible testID="preview-turn" style={styles.turn}>
                 <Text tabular>{day}</Text>
-                <Text tone="muted" numberOfLines={1} style={styles.who}>{who}</Text>
+                <Text tone="muted" numberOfLines={1} style={styles.who}>
+                  {who}
+                </Text>
               </View>
             ))}
-            {preview.note && <Text variant="caption" tone="muted">{preview.note}</Text>}
+            {preview.note && (
+              <Text variant="caption" tone="muted">
+                {preview.note}
+              </Text>
+            )}
           </>
         ) : (
           <Text tone="muted">Check the schedule above to see its dates.</Text>

@@ -26,8 +26,15 @@ const MONTHLY_BY = [
   { value: 'lastDay', label: 'Last day' },
   { value: 'weekday', label: 'A weekday' },
 ];
-const MONTH_WEEKS = [...scheduleSchema.shape.monthWeek.values].map((value) => ({ value, label: capitalised(MONTH_WEEK_NAMES[value]) }));
-const WEEKDAYS = WEEKDAYS_FROM_MONDAY.map((value) => ({ value, label: weekdayName(value, 'short'), 'aria-label': weekdayName(value, 'long') }));
+const MONTH_WEEKS = [...scheduleSchema.shape.monthWeek.values].map((value) => ({
+  value,
+  label: capitalised(MONTH_WEEK_NAMES[value]),
+}));
+const WEEKDAYS = WEEKDAYS_FROM_MONDAY.map((value) => ({
+  value,
+  label: weekdayName(value, 'short'),
+  'aria-label': weekdayName(value, 'long'),
+}));
 
 /** The common choices: how often, and on which days. */
 export function RepeatFields() {
@@ -37,11 +44,22 @@ export function RepeatFields() {
   const weekdays = weekdaysOf(draft);
   return (
     <>
-      <ChipGroup label="Repeats" options={REPEATS} value={repeat} onChange={(picked) => picked !== repeat && change(repeatChoice(picked))} />
+      <ChipGroup<Repeat>
+        label="Repeats"
+        options={REPEATS}
+        value={repeat}
+        onChange={(picked) => picked !== repeat && change(repeatChoice(picked))}
+      />
       {repeat === 'once' && <FormDay control={control} name="startDay" label="Due on" />}
       {repeat === 'everyNDays' && <IntervalField />}
       {repeat === 'weekly' && onSetDays && (
-        <MultiChipGroup label="On" stretch options={WEEKDAYS} value={weekdays} onChange={(days) => change({ weekdays: days.sort() })} />
+        <MultiChipGroup
+          label="On"
+          stretch
+          options={WEEKDAYS}
+          value={weekdays}
+          onChange={(days) => change({ weekdays: days.sort() })}
+        />
       )}
       {repeat === 'monthly' && onSetDays && (
         <>
@@ -50,7 +68,14 @@ export function RepeatFields() {
           {draft.monthlyBy === 'weekday' && (
             <>
               <FormChips control={control} name="monthWeek" label="Which one" stretch options={MONTH_WEEKS} />
-              <ChipGroup label="Weekday" hideLabel stretch options={WEEKDAYS} value={weekdays[0] ?? 0} onChange={(day) => change({ weekdays: [day] })} />
+              <ChipGroup
+                label="Weekday"
+                hideLabel
+                stretch
+                options={WEEKDAYS}
+                value={weekdays[0] ?? 0}
+                onChange={(day) => change({ weekdays: [day] })}
+              />
             </>
           )}
         </>
@@ -68,13 +93,33 @@ export function RepeatDetails() {
     <>
       {draft.rrule !== 'everyNDays' && <IntervalField />}
       {!asksStartAbove && <FormDay control={control} name="startDay" label="Starts" />}
-      <FormDay control={control} name="endDay" label="Ends" hint="Leave empty to keep it going." placeholder="Never" clearable />
-      <FormSwitch control={control} name="afterCompletion" label="Repeat after it is done" hint="Counts from the day it gets done. Good for descaling." />
+      <FormDay
+        control={control}
+        name="endDay"
+        label="Ends"
+        hint="Leave empty to keep it going."
+        placeholder="Never"
+        clearable
+      />
+      <FormSwitch
+        control={control}
+        name="afterCompletion"
+        label="Repeat after it is done"
+        hint="Counts from the day it gets done. Good for descaling."
+      />
     </>
   );
 }
 
 function IntervalField() {
   const { control, draft } = useDraft();
-  return <FormStepper control={control} name="interval" label={`Every how many ${INTERVAL_UNITS[draft.rrule]}s`} min={1} max={365} />;
+  return (
+    <FormStepper
+      control={control}
+      name="interval"
+      label={`Every how many ${INTERVAL_UNITS[draft.rrule]}s`}
+      min={1}
+      max={365}
+    />
+  );
 }

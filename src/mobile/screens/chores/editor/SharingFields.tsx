@@ -23,16 +23,32 @@ export function SharingFields() {
     <>
       <Segmented
         label="Who does it"
-        hint={sharing === 'rotation' ? 'Tap people in the order of their turns.' : SHARING_WORDS[sharing].hint}
+        hint={
+          sharing === 'rotation' ? 'Tap people in the order of their turns.' : SHARING_WORDS[sharing].hint
+        }
         options={OPTIONS}
         value={sharing}
         onChange={(picked) => picked !== sharing && change(sharingChoice(picked, chosen, me.userId))}
       />
       {sharing === 'one' && (
-        <ChipGroup label="Person" hideLabel error={error} options={people} value={chosen[0] ?? ''} onChange={(userId) => change({ assigneeIds: [userId] })} />
+        <ChipGroup
+          label="Person"
+          hideLabel
+          error={error}
+          options={people}
+          value={chosen[0] ?? ''}
+          onChange={(userId) => change({ assigneeIds: [userId] })}
+        />
       )}
       {(sharing === 'rotation' || sharing === 'fair') && (
-        <MultiChipGroup label="People" hideLabel error={error} options={people} value={chosen} onChange={(assigneeIds) => change({ assigneeIds })} />
+        <MultiChipGroup
+          label="People"
+          hideLabel
+          error={error}
+          options={people}
+          value={chosen}
+          onChange={(assigneeIds) => change({ assigneeIds })}
+        />
       )}
     </>
   );

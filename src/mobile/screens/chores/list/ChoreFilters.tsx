@@ -19,23 +19,43 @@ export function ChoreFilters({ filter, onChange, showPast, onShowPast }: Props) 
   const { members, rooms } = useHousehold().household;
   return (
     <>
-      <SearchField label="Search chores" value={filter.search} onChange={(search) => onChange({ ...filter, search })} />
-      <ScrollView horizontal showsHorizontalScrollIndicator={false} keyboardShouldPersistTaps="handled" style={styles.bleed} contentContainerStyle={styles.chips}>
+      <SearchField
+        label="Search chores"
+        value={filter.search}
+        onChange={(search) => onChange({ ...filter, search })}
+      />
+      <ScrollView
+        horizontal
+        showsHorizontalScrollIndicator={false}
+        keyboardShouldPersistTaps="handled"
+        style={styles.bleed}
+        contentContainerStyle={styles.chips}
+      >
         <FilterChip
-          title="Filter by person" all="Everyone" icon="person-outline"
+          title="Filter by person"
+          all="Everyone"
+          icon="person-outline"
           options={members.map(({ userId, displayName }) => ({ value: userId, label: displayName }))}
           value={filter.userId}
           onChange={(userId) => onChange({ ...filter, userId })}
         />
         {rooms.length > 0 && (
           <FilterChip
-            title="Filter by room" all="All rooms" icon="grid-outline"
+            title="Filter by room"
+            all="All rooms"
+            icon="grid-outline"
             options={rooms.map(({ id, name }) => ({ value: id, label: name }))}
             value={filter.roomId}
             onChange={(roomId) => onChange({ ...filter, roomId })}
           />
         )}
-        <Chip role="checkbox" label="Archived" icon="archive-outline" selected={showPast} onPress={() => onShowPast(!showPast)} />
+        <Chip
+          role="checkbox"
+          label="Archived"
+          icon="archive-outline"
+          selected={showPast}
+          onPress={() => onShowPast(!showPast)}
+        />
       </ScrollView>
     </>
   );
@@ -54,11 +74,18 @@ function FilterChip({ title, all, icon, options, value, onChange }: ChipProps) {
   const label = options.find((option) => option.value === value)?.label ?? all;
   const actions = [{ value: null, label: all }, ...options].map((option) => ({
     label: option.label,
-    icon: option.value === value ? ('radio-button-on' as const) : ('radio-button-off' as const),
+    icon:
+      option.value === value ? ('radio-button-on-outline' as const) : ('radio-button-off-outline' as const),
     onPress: () => onChange(option.value),
   }));
   return (
-    <Chip label={label} aria-label={`${title}: ${label}`} icon={icon} selected={value !== null} onPress={() => showActions({ title, actions })} />
+    <Chip
+      label={label}
+      aria-label={`${title}: ${label}`}
+      icon={icon}
+      selected={value !== null}
+      onPress={() => showActions({ title, actions })}
+    />
   );
 }
 

@@ -22,11 +22,15 @@ export function ChoreListRow({ item: { chore, person, rule, status, isLate } }: 
         title={chore.name}
         detail={rule}
         figure={`+${chore.points}`}
-        leading={<TurnAvatar person={person} icon={chore.next || isLate ? 'people-outline' : 'archive-outline'} />}
+        leading={
+          <TurnAvatar person={person} icon={chore.next || isLate ? 'people-outline' : 'archive-outline'} />
+        }
         onPress={open}
         onLongPress={offerActions}
       >
-        <Text variant={isLate ? 'captionStrong' : 'caption'} tone={isLate ? 'bad' : 'muted'}>{status}</Text>
+        <Text variant={isLate ? 'captionStrong' : 'caption'} tone={isLate ? 'bad' : 'muted'}>
+          {status}
+        </Text>
       </Row>
     </Card>
   );

@@ -27,7 +27,9 @@ export function ChoresScreen() {
   const canAdd = canManageChores(me, household);
 
   const all = useMemo(() => {
-    const chores = showPast ? past.data?.pages.flatMap((page) => page.items) : household.chores.filter(isLive);
+    const chores = showPast
+      ? past.data?.pages.flatMap((page) => page.items)
+      : household.chores.filter(isLive);
     return listChores(chores ?? [], household);
   }, [showPast, past.data, household]);
   const shown = filterChores(all, filter);
@@ -43,13 +45,24 @@ export function ChoresScreen() {
     if (!showPast) return <NoChores canAdd={canAdd} />;
     return (
       <QueryView query={past}>
-        {() => <EmptyState icon="archive-outline" title="Nothing archived" message="Archived and finished chores are kept here, with their history." />}
+        {() => (
+          <EmptyState
+            icon="archive-outline"
+            title="Nothing archived"
+            message="Archived and finished chores are kept here, with their history."
+          />
+        )}
       </QueryView>
     );
   }
 
   return (
-    <Page title="Chores" scroll={false} busy={busy} action={canAdd ? <IconButton icon="add" label="New chore" filled onPress={addChore} /> : undefined}>
+    <Page
+      title="Chores"
+      scroll={false}
+      busy={busy}
+      action={canAdd ? <IconButton icon="add" label="New chore" filled onPress={addChore} /> : undefined}
+    >
       <PagedList
         data={shown}
         keyExtractor={({ chore }) => chore.id}
@@ -68,14 +81,22 @@ export function ChoresScreen() {
           </>
         }
         empty={whenEmpty()}
-        footer={canAdd && !showPast && shown.length > 0 && <Button label="Browse starter chores" variant="quiet" compact onPress={openStarters} />}
+        footer={
+          canAdd &&
+          !showPast &&
+          shown.length > 0 && (
+            <Button label="Browse starter chores" variant="quiet" compact onPress={openStarters} />
+          )
+        }
       />
     </Page>
   );
 }
 
 function NoChores({ canAdd }: { canAdd: boolean }) {
-  const message = canAdd ? 'Pick some common ones, or write your own.' : 'They show up here once an admin adds them.';
+  const message = canAdd
+    ? 'Pick some common ones, or write your own.'
+    : 'They show up here once an admin adds them.';
   return (
     <EmptyState icon="checkbox-outline" title="No chores yet" message={message}>
       {canAdd && (
