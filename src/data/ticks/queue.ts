@@ -42,25 +42,22 @@ export function createTickQueue({ userId, storage, ownersApi, onAnswered }: Opti
     }
   }
 
-  async function sendAll() {
-    await store.ready;
-    for (let item; (item = store.get().items.find(isUnsent));) {
-      await lastSave;
-      const api = ownersApi();
-      if (!api) return;
-      await store.set(await answerTo(api, item));
-      failures = 0;
-      onAnswered();
-    }
-  }
-
   /** Sends what is waiting now, without sitting out the backoff. */
   async function flush() {
     if (isSending || !isRunning) return;
     isSending = true;
     clearTimeout(retry);
     try {
-      await sendAll();
+      await store.ready;
+      // Nothing is awaited between finding the queue empty and `finally`, so no new item is left behind.
+      for (let item; (item = store.get().items.find(isUnsent));) {
+        await lastSave;
+        const api = ownersApi();
+        if (!api) return;
+        await store.set(await answerTo(api, item));
+        failures = 0;
+        onAnswered();
+      }
     } catch (error) {
       // The only refusal that reaches here is a 401, which waits for the owner's next sign-in.
       if (isRunning && !(error instanceof Refusal)) {

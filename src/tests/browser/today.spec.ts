@@ -143,3 +143,27 @@ test('an offline phone moves on to the next day, and both days are paid', async 
   await page.context().setOffline(false);
   await expect.poll(entries).toEqual([10, 10]);
 });
+
+test('a paused household is not nagged about what is overdue', async ({ demo, openApp }) => {
+  const { sam, group } = await flat(demo);
+  const { today } = await group.household();
+  await group.chore('Dishes', { rrule: 'weekly', startDay: addDays(today, -1) });
+  const page = await openApp(sam);
+  await expect(page.getByText('Overdue since yesterday')).toBeVisible();
+
+  await group.call('PUT', '/pause', { from: today, until: addDays(today, 1) });
+
+  await expect(page.getByText('Chores are paused until the end of tomorrow.')).toBeVisible();
+  await expect(dishes(page)).toBeHidden();
+});
+
+test('a removed member is taken back to their groups', async ({ demo, openApp }) => {
+  const { alex, group } = await flat(demo);
+  const page = await openApp(alex);
+  await expect(page.getByText('No chores yet')).toBeVisible();
+
+  await group.call('DELETE', `/members/${alex.id}`);
+
+  await expect(page).toHaveURL(/\/groups$/);
+  await expect(page.getByText('Flat 3')).toBeHidden();
+});
