@@ -95,14 +95,15 @@ export function completeTurn(chore: Chore, tick: Tick, rota: Rota, revision: Rev
 }
 
 /** Takes a completion back. The turn reopens; if its day is over it is missed, and its successor stays. */
-export function reopenTurn(chore: Chore, completionId: string, rota: Rota): Chore {
+export function reopenTurn(chore: Chore, completionId: string, rota: Rota, undoneDay = rota.today): Chore {
   const done = chore.closed.find((turn) => turn.completionId === completionId);
   if (!done) return chore;
   if (done.dueDay < rota.today) {
     const missed: Turn = { ...done, ...NOT_CLOSED, state: 'missed' };
-    const movedItsSuccessor = done === lastClosed(chore) && done.doneDay === rota.today;
+    // An undo that arrives days late must leave the dates that the phone went on with.
+    const movedItsSuccessor = done.doneDay === undoneDay || done.dueDay >= undoneDay;
     const changed = withClosedTurn(chore, missed);
-    return movedItsSuccessor ? recountFrom(changed, missed, rota.today, rota) : changed;
+    return movedItsSuccessor ? recountFrom(changed, missed, undoneDay, rota) : changed;
   }
   if (done !== lastClosed(chore)) return withClosedTurn(chore, { ...done, ...NOT_CLOSED, state: 'skipped' });
   const next: Turn | null = chore.archived ? null : { ...done, ...NOT_CLOSED, state: 'due' };

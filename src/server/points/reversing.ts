@@ -2,6 +2,7 @@ import { and, eq } from 'drizzle-orm';
 import { reopenTurn } from '@/domain/chores/completion';
 import { daysBetween } from '@/domain/days/day';
 import type { Instant } from '@/domain/days/zone';
+import { groupDayAt } from '@/domain/groups/calendar';
 import { checkAllowed } from '@/domain/groups/permissions';
 import { checkUndoInTime, timeMade } from '@/domain/points/ticks';
 import { found, notFound } from '@/domain/refusal';
@@ -22,7 +23,8 @@ async function loadPaidCompletion(scope: WriteScope, clientId: string) {
 async function reverse(scope: WriteScope, completion: Completion, at: Instant, voided: Completion['voided']) {
   const { clientId, choreId, userId, points, day } = completion;
   const chore = await loadChore(scope, choreId, RECENT_TURNS + 1 + daysBetween(day, scope.today));
-  await saveChore(scope, chore, reopenTurn(chore, clientId, await loadRotaFor(scope, chore)));
+  const rota = await loadRotaFor(scope, chore);
+  await saveChore(scope, chore, reopenTurn(chore, clientId, rota, groupDayAt(at, scope.group)));
   const member = found(await findMembership(scope, userId), 'member');
   await appendEntry(scope, member, {
     reason: 'undo',
