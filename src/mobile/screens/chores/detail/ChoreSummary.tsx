@@ -26,7 +26,9 @@ export function ChoreSummary({ chore }: { chore: Chore }) {
   const { household } = useHousehold();
   const { today } = household;
   const { next } = chore;
-  const { status } = standingOf(chore, household);
+  const { status, turn } = standingOf(chore, household);
+  // The row below names who is next, who need not be the one with the overdue turn.
+  const label = turn && turn !== next ? `${status} · ${assigneeName(household, turn.assigneeId)}` : status;
   const sharing = sharingOf(chore);
   const facts = [
     describeSchedule(chore, today),
@@ -36,7 +38,7 @@ export function ChoreSummary({ chore }: { chore: Chore }) {
 
   return (
     <>
-      <LeadCard label={status} figure={chore.name} caption={facts.filter(Boolean).join(' · ')} />
+      <LeadCard label={label} figure={chore.name} caption={facts.filter(Boolean).join(' · ')} />
       {next && (
         <Card rows>
           <Row

@@ -40,7 +40,8 @@ export function ChoreEditor({ chore }: { chore?: Chore }) {
   const { household, groupId, me } = useHousehold();
   const [opened] = useState(() => (chore ? draftOf(chore) : blankDraft(household.today)));
   const [clientId] = useState(randomUUID);
-  const form = useForm({ defaultValues: opened, resolver: zodResolver(choreDraftSchema), mode: 'onTouched' });
+  // Checking on blur would move the page under the very tap that leaves a field.
+  const form = useForm({ defaultValues: opened, resolver: zodResolver(choreDraftSchema), mode: 'onChange' });
   const {
     control,
     formState: { errors, isDirty },
@@ -81,9 +82,7 @@ export function ChoreEditor({ chore }: { chore?: Chore }) {
     { value: null, label: 'No room' },
     ...household.rooms.map(({ id, name }) => ({ value: id, label: name })),
   ];
-  const room = rooms.length > 1 && (
-    <FormChips control={control} name="roomId" label="Room" scroll options={rooms} />
-  );
+  const room = rooms.length > 1 && <FormChips control={control} name="roomId" label="Room" options={rooms} />;
   const notes = (
     <FormText control={control} name="notes" label="Notes" placeholder="Anything worth knowing" multiline />
   );
