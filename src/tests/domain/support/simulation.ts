@@ -16,7 +16,7 @@ const rangeFrom = (today, span) =>
   span && { from: addDays(today, span.start), until: addDays(today, span.start + span.length) };
 const replanned = (rota) => ({ ...rota, chores: rota.chores.map((chore) => replan(chore, rota)) });
 
-export const withChore = (rota, chore) => ({
+const withChore = (rota, chore) => ({
   ...rota,
   chores: rota.chores.map((other) => (other.id === chore.id ? chore : other)),
 });
