@@ -1,0 +1,112 @@
+import type { Page } from '@playwright/test';
+import { expect, expectAccessible, test } from './support/fixtures';
+
+const tickBox = (page: Page, name: string) => page.getByRole('checkbox', { name });
+const balanceCard = (page: Page) => page.getByRole('button', { name: /^Your balance/ });
+const expectBalance = (page: Page, points: number) =>
+  expect(balanceCard(page)).toHaveAccessibleName(new RegExp(`^Your balance: ${points} points`));
+
+/** Only the API goes away, since a phone keeps its copy of the app. */
+const cutOff = (page: Page) => page.route('**/api/**', (route) => route.abort());
+const reconnect = (page: Page) => page.unrouteAll();
+
+const entriesOf = async (group, person): Promise<number[]> =>
+  (await group.call('GET', `/members/${person.id}/statement`)).items.map(({ delta }) => delta);
+
+test('check 5: three days in a row is a streak of 3, and a day off leaves only the best', async ({
+  demo,
+  openApp,
+}) => {
+  const sam = await demo.person('Sam');
+  const group = await demo.group([sam]);
+  await group.chore('Dishes');
+  const page = await openApp(sam);
+  async function openOn(day: string) {
+    await demo.setClock(`${day}T09:00:00Z`);
+    await page.reload();
+  }
+
+  for (const [daysBefore, day] of ['2026-03-02', '2026-03-03', '2026-03-04'].entries()) {
+    await openOn(day);
+    await tickBox(page, 'Dishes').click();
+    await expect(balanceCard(page)).toContainText(`${daysBefore + 1}-day streak`);
+    await expect.poll(() => entriesOf(group, sam)).toHaveLength(daysBefore + 1);
+  }
+
+  await openOn('2026-03-05');
+  await expect(tickBox(page, 'Dishes')).not.toBeChecked();
+  await expect(balanceCard(page)).toContainText('3-day streak');
+
+  await openOn('2026-03-06');
+  await expect(balanceCard(page)).toContainText('0-day streak');
+  await expect(balanceCard(page)).toContainText('Best 3');
+});
+
+test('the loser of a race gets no points, and a lasting notice that names the winner', async ({
+  demo,
+  openApp,
+}) => {
+  const [sam, priya] = [await demo.person('Sam'), await demo.person('Priya')];
+  const group = await demo.group([sam, priya]);
+  await group.chore('Dishes');
+  const [loser, winner] = [await openApp(sam), await openApp(priya)];
+  await expectBalance(loser, 0);
+
+  await cutOff(loser);
+  await tickBox(loser, 'Dishes').click();
+  await expectBalance(loser, 10);
+  await tickBox(winner, 'Dishes').click();
+  await expect.poll(() => entriesOf(group, priya)).toEqual([10]);
+  await reconnect(loser);
+
+  const notice = loser.getByText('Priya had already done this one.');
+  // The queue may sit out its longest backoff, of 30 seconds.
+  await expect(notice).toBeVisible({ timeout: 40_000 });
+  await expect(loser.getByText('Your tick of “Dishes” didn’t count')).toBeVisible();
+  await expectBalance(loser, 0);
+  await expectBalance(winner, 10);
+  expect(await entriesOf(group, sam)).toEqual([]);
+
+  await loser.reload();
+  await expect(notice).toBeVisible();
+  await expectAccessible(loser);
+  await loser.getByRole('button', { name: /^Dismiss/ }).click();
+  await expect(notice).toBeHidden();
+});
+
+test('queued ticks outlive a reload, carry on the next day, and are each paid once', async ({
+  demo,
+  openApp,
+}) => {
+  const sam = await demo.person('Sam');
+  const group = await demo.group([sam]);
+  await group.chore('Dishes');
+  await group.chore('Bins', { points: 5 });
+  const page = await openApp(sam);
+  await expectBalance(page, 0);
+  // The household is saved a moment after it is shown.
+  await page.waitForFunction(() => localStorage.getItem('server-data')?.includes('Bins'));
+
+  await cutOff(page);
+  await tickBox(page, 'Dishes').click();
+  await tickBox(page, 'Bins').click();
+  await expect(page.getByText('2 changes waiting to sync')).toBeVisible();
+  await page.reload();
+
+  await expect(tickBox(page, 'Dishes')).toBeChecked();
+  await expect(tickBox(page, 'Bins')).toBeChecked();
+  await expectBalance(page, 15);
+
+  await demo.setClock('2026-03-03T09:00:00Z');
+  await page.reload();
+  await tickBox(page, 'Dishes').click();
+  await expect(page.getByText('3 changes waiting to sync')).toBeVisible();
+  expect(await entriesOf(group, sam)).toEqual([]);
+
+  await reconnect(page);
+  await page.reload();
+  await expect.poll(() => entriesOf(group, sam)).toEqual([10, 5, 10]);
+  await expect(page.getByText(/waiting to sync/)).toBeHidden();
+  await expectBalance(page, 25);
+  await expect(balanceCard(page)).toContainText('2-day streak');
+});
