@@ -23,7 +23,7 @@ export function EmailForm({ email, onSent }: { email: string; onSent: (email: st
         control={control}
         name="email"
         label="Email"
-        hint="No password needed. If you’re new, this makes your account."
+        hint="New here? The same link makes your account."
         placeholder="sam@example.com"
         inputMode="email"
         autoComplete="email"

@@ -22,7 +22,7 @@ export function LinkScreen({ token, meantForApp }: { token: string; meantForApp:
         <EmptyState
           icon="phone-portrait-outline"
           title="Nearly there"
-          message="You asked for this link in the Chore Tracker app."
+          message="You asked for this link in the app."
         >
           <Button label="Open the app" onPress={() => void Linking.openURL(appLink)} />
           <Button label="Continue in the browser" variant="secondary" onPress={() => setHandingOver(false)} />
