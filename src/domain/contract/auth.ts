@@ -39,7 +39,6 @@ export const userSchema = z.object({
 export const sessionSchema = z.object({ token: z.string(), user: userSchema });
 
 export type User = z.infer<typeof userSchema>;
-export type Session = z.infer<typeof sessionSchema>;
 
 export const authRoutes = {
   getHealth: route('GET', '/health', {

@@ -26,7 +26,7 @@ export function checkAllowed(isAllowed: boolean, message = 'Only an admin can do
   if (!isAllowed) throw new Refusal('forbidden', message);
 }
 
-export const isLastAdmin = (userId: string, members: Actor[]) =>
+const isLastAdmin = (userId: string, members: Actor[]) =>
   members.filter(isAdmin).every((admin) => admin.userId === userId);
 
 export function checkNotLastAdmin(userId: string, members: Actor[]) {

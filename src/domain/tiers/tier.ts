@@ -3,14 +3,11 @@ import { addMonths, type Day } from '../days/day';
 import type { Instant } from '../days/zone';
 import { Refusal } from '../refusal';
 
-export const FREE_ACTIVE_REWARDS = 5;
+const FREE_ACTIVE_REWARDS = 5;
 export const FREE_STATS_MONTHS = 6;
 
 export const tierSchema = z.enum(['free', 'plus']);
 export type Tier = z.infer<typeof tierSchema>;
-
-export const productSchema = z.enum(['monthly', 'yearly', 'lifetime']);
-export type Product = z.infer<typeof productSchema>;
 
 /** Who provides a group's plus tier, and until when; null is for life. */
 export const plusSchema = z.object({ userId: z.string(), expiresAt: z.string().nullable() });
@@ -31,14 +28,14 @@ export const tierOf = (plus: Plus | null): Tier => (plus ? 'plus' : 'free');
 export const statsWindowStart = (tier: Tier, today: Day): Day | null =>
   tier === 'plus' ? null : addMonths(today, -FREE_STATS_MONTHS);
 
-export const canAddReward = (tier: Tier, rewards: { active: boolean }[]) =>
+const canAddReward = (tier: Tier, rewards: { active: boolean }[]) =>
   tier === 'plus' || rewards.filter((reward) => reward.active).length < FREE_ACTIVE_REWARDS;
 
 export function checkCanAddReward(tier: Tier, rewards: { active: boolean }[]) {
   if (!canAddReward(tier, rewards)) {
     throw new Refusal(
       'reward_limit',
-      `A free group can have ${FREE_ACTIVE_REWARDS} active rewards. Archive one, or get Plus for more.`,
+      `A free group can have ${FREE_ACTIVE_REWARDS} active rewards. Archive one to add another.`,
     );
   }
 }
