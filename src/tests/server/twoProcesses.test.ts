@@ -6,7 +6,7 @@ import { startInProcess, type Server } from '@/tests/simulation/server';
 import { apiCaller } from '@/tests/support/arrange';
 import { startServerProcess } from '@/tests/support/serverProcess';
 
-const { TEST_DATABASE_URL } = process.env;
+const TEST_DATABASE_URL = process.env.TEST_DATABASE_URL;
 const AT_ONCE = 50;
 
 describe.runIf(TEST_DATABASE_URL)('two server processes on one PostgreSQL database', () => {
