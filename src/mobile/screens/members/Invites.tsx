@@ -10,7 +10,6 @@ import { QueryView } from '@/mobile/components/QueryView';
 import { Section } from '@/mobile/components/Section';
 import { useAction } from '@/mobile/hooks/useAction';
 import { useHousehold } from '@/mobile/hooks/useHousehold';
-import { useRefetchOnChange } from '@/mobile/hooks/useRefetchOnChange';
 import { useServerData } from '@/mobile/hooks/useServerData';
 import { api } from '@/mobile/services/api';
 import { InviteCard } from './InviteCard';
@@ -22,7 +21,6 @@ export function Invites() {
   const invites = useServerData('listInvites', { groupId });
   const [creating, setCreating] = useState(false);
   const close = () => setCreating(false);
-  useRefetchOnChange(invites);
 
   return (
     <Section label="Invites">

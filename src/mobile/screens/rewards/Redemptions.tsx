@@ -14,7 +14,6 @@ import { Row } from '@/mobile/components/Row';
 import { Section } from '@/mobile/components/Section';
 import { useAction } from '@/mobile/hooks/useAction';
 import { useHousehold } from '@/mobile/hooks/useHousehold';
-import { useRefetchOnChange } from '@/mobile/hooks/useRefetchOnChange';
 import { useServerData, useServerPages } from '@/mobile/hooks/useServerData';
 import { api } from '@/mobile/services/api';
 import { space } from '@/mobile/theme';
@@ -24,7 +23,6 @@ const STATE_TONES = { pending: 'warning', approved: 'good', rejected: 'neutral' 
 export function PendingRedemptions() {
   const { groupId, me } = useHousehold();
   const pending = useServerData('listPendingRedemptions', { groupId });
-  useRefetchOnChange(pending);
   const items = pending.data?.items ?? [];
   if (pending.isLoadingError) {
     return (
@@ -50,7 +48,6 @@ export function PendingRedemptions() {
 export function DecidedRedemptions() {
   const { household, groupId } = useHousehold();
   const decided = useServerPages('listDecidedRedemptions', { groupId });
-  useRefetchOnChange(decided);
   return (
     <QueryView query={decided}>
       {({ pages }) => {

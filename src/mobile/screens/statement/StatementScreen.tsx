@@ -16,7 +16,6 @@ import { Row } from '@/mobile/components/Row';
 import { Text } from '@/mobile/components/Text';
 import { statementLines, type StatementLine } from '@/mobile/controllers/statement';
 import { useHousehold } from '@/mobile/hooks/useHousehold';
-import { useRefetchOnChange } from '@/mobile/hooks/useRefetchOnChange';
 import { useServerPages } from '@/mobile/hooks/useServerData';
 import { VoidForm } from './VoidForm';
 
@@ -25,7 +24,6 @@ export function StatementScreen({ userId }: { userId: string }) {
   const statement = useServerPages('getStatement', { groupId, userId });
   const [voiding, setVoiding] = useState({ open: false, title: '', completionId: '' });
   const stopVoiding = () => setVoiding({ ...voiding, open: false });
-  useRefetchOnChange(statement);
 
   function renderLine({ item }: { item: StatementLine }) {
     const { title, completionId } = item;
