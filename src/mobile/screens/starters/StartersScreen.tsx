@@ -23,10 +23,13 @@ const TITLE = 'Starter chores';
 
 export function StartersScreen() {
   const { household, groupId, me } = useHousehold();
-  // Fixed on arrival, so that rows do not vanish while they are being added.
-  const [sections] = useState(() => starterSections(household));
+  const sections = starterSections(household);
   const [batchId] = useState(() => randomUUID());
-  const [picked, setPicked] = useState<Starter[]>([]);
+  const [ticked, setTicked] = useState<Starter[]>([]);
+  // Someone else may add one while it is ticked here.
+  const picked = sections
+    .flatMap(({ offers }) => offers.map(({ starter }) => starter))
+    .filter((starter) => ticked.includes(starter));
   const add = useAction(() => addStarters(api, { groupId, role: me.role, picked, batchId }), {
     onDone({ ids }) {
       showToast({ message: `${countOf(ids.length, 'chore')} added`, tone: 'good' });
@@ -35,7 +38,7 @@ export function StartersScreen() {
   });
 
   function pick(starters: Starter[], wanted: boolean) {
-    setPicked((before) => [
+    setTicked((before) => [
       ...before.filter((other) => !starters.includes(other)),
       ...(wanted ? starters : []),
     ]);
