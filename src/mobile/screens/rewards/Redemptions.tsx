@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import type { Redemption } from '@/domain/contract/rewards';
-import { formatDate, formatRelativeDay } from '@/domain/days/format';
+import { formatDate } from '@/domain/days/format';
 import { personIn } from '@/domain/groups/household';
 import { isAdmin } from '@/domain/groups/permissions';
 import { capitalised, countOf } from '@/domain/words';
@@ -87,7 +87,7 @@ function RedemptionRow({ redemption: { title, userId, cost, day, state } }: { re
   return (
     <Row
       title={title}
-      detail={[displayName, countOf(cost, 'point'), formatRelativeDay(day, household.today)].join(' · ')}
+      detail={[displayName, countOf(cost, 'point'), formatDate(day, household.today)].join(' · ')}
       leading={<Avatar name={displayName} colourIndex={colorIndex} size={36} />}
       trailing={<Badge label={capitalised(state)} tone={STATE_TONES[state]} />}
     />

@@ -74,7 +74,7 @@ export function StartersScreen() {
       footer={<Button label={label} disabled={picked.length === 0} busy={add.busy} onPress={add.run} />}
     >
       <Text tone="muted">
-        Everyone in the group now takes turns at what you pick. You can change any chore later.
+        Pick the ones you need, and everyone takes turns. You can change any chore later.
       </Text>
       {sections.map(({ label: room, offers }) => {
         const starters = offers.map(({ starter }) => starter);
