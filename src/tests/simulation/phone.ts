@@ -87,5 +87,3 @@ export function createPhone({ name, person, server, network }: Setup, household:
     },
   };
 }
-
-export type Phone = ReturnType<typeof createPhone>;
