@@ -8,7 +8,7 @@ import { Banner } from '@/mobile/components/Banner';
 import { Button } from '@/mobile/components/Button';
 import { Disclosure } from '@/mobile/components/Disclosure';
 import { EmptyState } from '@/mobile/components/EmptyState';
-import { FormChips } from '@/mobile/components/fields/FormChips';
+import { FormSelect } from '@/mobile/components/fields/FormSelect';
 import { FormStepper } from '@/mobile/components/fields/FormStepper';
 import { FormText } from '@/mobile/components/fields/FormText';
 import { Page } from '@/mobile/components/Page';
@@ -82,7 +82,9 @@ export function ChoreEditor({ chore }: { chore?: Chore }) {
     { value: null, label: 'No room' },
     ...household.rooms.map(({ id, name }) => ({ value: id, label: name })),
   ];
-  const room = rooms.length > 1 && <FormChips control={control} name="roomId" label="Room" options={rooms} />;
+  const room = rooms.length > 1 && (
+    <FormSelect control={control} name="roomId" label="Room" options={rooms} />
+  );
   const notes = (
     <FormText control={control} name="notes" label="Notes" placeholder="Anything worth knowing" multiline />
   );
