@@ -17,7 +17,7 @@ import { historyDayOf, turnSchema, type Turn } from '@/domain/chores/turn';
 import { addDays } from '@/domain/days/day';
 import { found } from '@/domain/refusal';
 import type { Tx } from '../db/database';
-import { offered, param, prepared, rowOfParams } from '../db/prepared';
+import { offered, param, paramsOfRows, prepared, rowOfParams, rowsOfParams } from '../db/prepared';
 import { historyOf } from '../db/tables/history';
 import type { GroupScope } from '../groups/scope';
 
@@ -109,16 +109,21 @@ const upsertChore = prepared(({ db, tables: { chores } }) =>
     }),
 );
 
-const upsertTurn = prepared((tx) => {
-  const { turns } = historyOf(tx);
-  return tx.db
-    .insert(turns)
-    .values(rowOfParams(turns))
-    .onConflictDoUpdate({
-      target: [turns.choreId, turns.number],
-      set: offered([...TURN_COLUMNS.filter((column) => column !== 'number'), 'day']),
-    });
-});
+const turnUpserter = (count: number) =>
+  prepared((tx) => {
+    const { turns } = historyOf(tx);
+    return tx.db
+      .insert(turns)
+      .values(rowsOfParams(turns, count))
+      .onConflictDoUpdate({
+        target: [turns.choreId, turns.number],
+        set: offered([...TURN_COLUMNS.filter((column) => column !== 'number'), 'day']),
+      });
+  });
+
+/** A long absence leaves thousands of misses, too many to send to PostgreSQL one by one. */
+const TURNS_PER_BATCH = 20;
+const [upsertTurn, upsertTurnBatch] = [turnUpserter(1), turnUpserter(TURNS_PER_BATCH)];
 
 const deleteTurnsAfter = prepared((tx) => {
   const { turns } = historyOf(tx);
@@ -139,9 +144,12 @@ export async function saveChore({ tx, group, today }: GroupScope, before: Chore 
   await upsertChore(tx, { ...after, groupId, position, lastTurn, endedDay: isLive(after) ? null : today });
   if (before && lastTurnOf(before) > lastTurn) await deleteTurnsAfter(tx, { choreId, lastTurn });
   const unchanged = new Set<Turn>(before ? turnsOf(before) : []);
-  for (const turn of turnsOf(after)) {
-    if (!unchanged.has(turn)) await upsertTurn(tx, { groupId, choreId, day: historyDayOf(turn), ...turn });
-  }
+  const rows = turnsOf(after)
+    .filter((turn) => !unchanged.has(turn))
+    .map((turn) => ({ groupId, choreId, day: historyDayOf(turn), ...turn }));
+  while (rows.length >= TURNS_PER_BATCH)
+    await upsertTurnBatch(tx, paramsOfRows(rows.splice(0, TURNS_PER_BATCH)));
+  for (const row of rows) await upsertTurn(tx, paramsOfRows([row]));
 }
 
 export async function saveChores(scope: GroupScope, before: Chore[], after: Chore[]) {

@@ -27,6 +27,21 @@ const mapColumns = <T>(table: PgTable, toValue: (key: string) => T) =>
 export const rowOfParams = <Table extends PgTable>(table: Table) =>
   mapColumns(table, param) as PgInsertValue<Table>;
 
+/** Several rows to insert, from the parameters that `paramsOfRows` makes. */
+export const rowsOfParams = <Table extends PgTable>(table: Table, count: number) =>
+  Array.from(
+    { length: count },
+    (_, index) => mapColumns(table, (key) => param(key + index)) as PgInsertValue<Table>,
+  );
+
+export function paramsOfRows(rows: Values[]) {
+  const values: Values = {};
+  rows.forEach((row, index) => {
+    for (const key in row) values[key + index] = row[key];
+  });
+  return values;
+}
+
 /** For an upsert: takes the given columns from the row that was offered. */
 export const offered = (keys: string[]): Record<string, SQL> =>
   Object.fromEntries(
