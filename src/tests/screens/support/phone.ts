@@ -68,7 +68,8 @@ export async function launchApp(person?: { email: string }) {
   const screen = library.renderRouter('./app', { initialUrl });
   // renderRouter has just faked every timer.
   setPhoneClock(now);
-  await library.waitFor(() => expect(screen.getPathname()).not.toBe('/auth/link'));
+  // With a cold cache, the first screens are compiled during this wait.
+  await library.waitFor(() => expect(screen.getPathname()).not.toBe('/auth/link'), { timeout: 120_000 });
 
   const { act, fireEvent, waitFor, within } = library;
   return { screen, user: library.userEvent.setup(), act, fireEvent, waitFor, within };
