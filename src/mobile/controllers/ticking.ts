@@ -1,11 +1,12 @@
-import type { Chore } from '@/domain/chores/chore';
+import { overdueTurn, type Chore } from '@/domain/chores/chore';
 import { completeTurn } from '@/domain/chores/completion';
 import { turnHasChanged, turnToClose } from '@/domain/chores/target';
 import type { Turn } from '@/domain/chores/turn';
+import { addDays, laterOf } from '@/domain/days/day';
 import type { Instant } from '@/domain/days/zone';
 import { catchUp } from '@/domain/chores/catchUp';
 import { groupDayAt } from '@/domain/groups/calendar';
-import type { Household } from '@/domain/groups/household';
+import type { Household, Member } from '@/domain/groups/household';
 import { undoDeadline } from '@/domain/points/ticks';
 import { found } from '@/domain/refusal';
 
@@ -19,10 +20,14 @@ export function rehearseTick(shown: Household, attempt: Attempt) {
     household.chores.find(({ id }) => id === attempt.choreId),
     'chore',
   );
-  const target = turnToClose(chore, madeDay);
+  const target = madeDay < household.today ? overdueTurn(chore) : turnToClose(chore, madeDay);
   if (!target) throw turnHasChanged();
   return completeTurn(chore, { ...attempt, dueDay: target.dueDay, madeDay }, household).turn;
 }
+
+/** Whether "I did it yesterday" would count: the chore is overdue, and both it and the member were here then. */
+export const canTickYesterday = (chore: Chore, { joinedDay }: Member, { today }: Household) =>
+  overdueTurn(chore) !== null && laterOf(joinedDay, chore.createdDay) <= addDays(today, -1);
 
 /** This member's latest completion of the chore, while they may still undo it. */
 export const undoableTurn = (chore: Chore, userId: string, now: Instant): Turn | undefined =>

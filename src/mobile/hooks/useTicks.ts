@@ -2,12 +2,14 @@ import { randomUUID } from 'expo-crypto';
 import * as Haptics from 'expo-haptics';
 import type { QueueItem } from '@/data/ticks/items';
 import type { Chore } from '@/domain/chores/chore';
-import { UNDO_MINUTES } from '@/domain/points/ticks';
+import { addMs, startOfDay, type Instant } from '@/domain/days/zone';
+import { UNDO_MINUTES, undoDeadline } from '@/domain/points/ticks';
 import { orRefusal, Refusal } from '@/domain/refusal';
 import { countOf } from '@/domain/words';
 import { rehearseTick, undoableTurn } from '@/mobile/controllers/ticking';
 import { now } from '@/mobile/services/clock';
 import { tickQueueOf } from '@/mobile/services/tickQueue';
+import { confirm } from '@/mobile/state/confirm';
 import { showToast } from '@/mobile/state/toast';
 import { useHousehold } from './useHousehold';
 
@@ -32,8 +34,8 @@ export function useTicks() {
     showToast({ message: `Undone: ${chore.name}` });
   }
 
-  function tick(chore: Chore) {
-    const made = { clientId: randomUUID(), madeAt: now() };
+  function tickAt(chore: Chore, madeAt: Instant) {
+    const made = { clientId: randomUUID(), madeAt };
     const turn = orRefusal(() => rehearseTick(household, { ...made, choreId: chore.id, userId: me.userId }));
     if (turn instanceof Refusal) return showToast({ message: turn.message });
     enqueue({ ...about(chore), ...made, kind: 'tick', dueDay: turn.dueDay });
@@ -41,8 +43,21 @@ export function useTicks() {
     showToast({
       message: `+${countOf(turn.points, 'point')} for ${chore.name}`,
       tone: 'good',
-      action: { label: 'Undo', onPress: () => takeBack(chore, made.clientId) },
+      action:
+        now() <= undoDeadline(madeAt)
+          ? { label: 'Undo', onPress: () => takeBack(chore, made.clientId) }
+          : undefined,
     });
+  }
+
+  /** It asks first, because the minutes for undoing a tick dated yesterday are already over. */
+  async function tickYesterday(chore: Chore) {
+    const agreed = await confirm({
+      title: `Did you do ${chore.name} yesterday?`,
+      message: 'The points and your streak count on that day. You can’t undo this yourself.',
+      confirmLabel: 'I did it yesterday',
+    });
+    if (agreed) tickAt(chore, addMs(startOfDay(household.today, household.timezone), -1000));
   }
 
   function undo(chore: Chore) {
@@ -51,5 +66,5 @@ export function useTicks() {
     else showToast({ message: `You can undo your own tick for ${UNDO_MINUTES} minutes.` });
   }
 
-  return { tick, undo };
+  return { tick: (chore: Chore) => tickAt(chore, now()), tickYesterday, undo };
 }

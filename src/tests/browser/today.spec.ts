@@ -167,3 +167,19 @@ test('a removed member is taken back to their groups', async ({ demo, openApp })
   await expect(page).toHaveURL(/\/groups$/);
   await expect(page.getByText('Flat 3')).toBeHidden();
 });
+
+test('“I did it yesterday” pays on that day and leaves today’s turn open', async ({ demo, openApp }) => {
+  const { sam, group, entries } = await flat(demo);
+  const { id } = await group.chore('Dishes');
+  await demo.setClock(addMs(START_OF_TEST, 24 * HOUR_MS));
+  const page = await openApp(sam);
+
+  await page.getByRole('button', { name: 'I did Dishes yesterday' }).click();
+  await page.getByRole('button', { name: 'I did it yesterday' }).click();
+
+  await expect(balance(page, 10)).toContainText('1-day streak');
+  await expect(dishes(page)).not.toBeChecked();
+  await expect.poll(entries).toEqual([10]);
+  const { items } = await group.call('GET', `/chores/${id}/history`);
+  expect(items).toMatchObject([{ state: 'done', doneDay: '2026-03-02', arrivedLater: true }]);
+});
