@@ -33,7 +33,7 @@ function formatterFor(timeZone: string) {
   return formatter;
 }
 
-export function wallClock(instant: Instant, timeZone: string): { day: Day; time: string } {
+function wallClock(instant: Instant, timeZone: string): { day: Day; time: string } {
   const [month, day, year, hour, minute] = formatterFor(timeZone).format(new Date(instant)).split(/\D+/);
   return { day: `${year?.padStart(4, '0')}-${month}-${day}`, time: `${hour}:${minute}` };
 }

@@ -44,18 +44,16 @@ export async function redeem(scope: WriteScope, clientId: string, rewardId: stri
   checkAffordable(actor.balance, cost);
   checkLimit('pending redemptions', (await loadPendingOf(scope, actor.userId)).length + 1);
   const redemption = { id, state: 'pending' } as const;
-  await tx.db
-    .insert(historyOf(tx).redemptions)
-    .values({
-      ...redemption,
-      groupId: group.id,
-      groupVersion: group.version,
-      userId: actor.userId,
-      rewardId,
-      cost,
-      at,
-      day,
-    });
+  await tx.db.insert(historyOf(tx).redemptions).values({
+    ...redemption,
+    groupId: group.id,
+    groupVersion: group.version,
+    userId: actor.userId,
+    rewardId,
+    cost,
+    at,
+    day,
+  });
   await appendEntry(scope, actor, {
     reason: 'redemption',
     delta: -cost,
