@@ -58,3 +58,6 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
     measureItemLayout: box(64),
   };
 });
+
+// On Android the date picker looks up its native dialogs as soon as it is imported.
+jest.mock('@react-native-community/datetimepicker', () => ({ __esModule: true, default: () => null }));
