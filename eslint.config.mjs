@@ -59,6 +59,11 @@ export default defineConfig(
     },
   },
   {
+    // It imports the server's bundle, which a fresh clone has yet to build.
+    files: ['scripts/start.mjs'],
+    rules: { 'import/no-unresolved': ['error', { ignore: ['/dist/'] }] },
+  },
+  {
     // Playwright reads a fixture's needs from its first parameter, even when there are none.
     files: ['src/tests/browser/**'],
     rules: { 'no-empty-pattern': 'off' },

@@ -2,7 +2,10 @@ import { expect, expectAccessible, test } from './support/fixtures';
 
 const button = (page, name) => page.getByRole('button', { name, exact: typeof name === 'string' });
 
-test('a rotating chore is made, and one turn is postponed and handed over', async ({ demo, openApp }) => {
+test('a rotating chore is made, a turn is postponed and handed over, and a member goes away', async ({
+  demo,
+  openApp,
+}) => {
   const [sam, ana, kit] = [await demo.person('Sam'), await demo.person('Ana'), await demo.person('Kit')];
   const group = await demo.group([sam, ana, kit]);
   const page = await openApp(sam);
@@ -40,6 +43,13 @@ test('a rotating chore is made, and one turn is postponed and handed over', asyn
   await expect(page.getByText(/2 days early · Covered for Ana · Postponed from Mon 2 Mar/)).toBeVisible();
   const [bins] = (await group.household()).chores;
   expect(bins.next).toMatchObject({ dueDay: '2026-03-05', assigneeId: sam.id });
+
+  await page.goto('/members');
+  await button(page, /^Sam \(you\)/).click();
+  await button(page, 'Set away dates').click();
+  await page.getByLabel('Last day').fill('2026-03-06');
+  await button(page, 'Save').click();
+  await expect.poll(async () => (await group.household()).chores[0].next.assigneeId).toBe(kit.id);
 });
 
 test('bad input is marked beside its field, saves nothing and is not dropped unasked', async ({
