@@ -28,26 +28,6 @@ jest.mock('expo-secure-store', () => ({
   deleteItemAsync: async (key: string) => void mockKeychain.delete(key),
 }));
 
-jest.mock('expo-notifications', () => {
-  const granted = async () => ({ status: 'granted', granted: true, canAskAgain: true });
-  const subscribe = () => ({ remove() {} });
-  return {
-    ...jest.requireActual('expo-notifications/build/Notifications.types'),
-    ...jest.requireActual('expo-notifications/build/NotificationChannelManager.types'),
-    getPermissionsAsync: jest.fn(granted),
-    requestPermissionsAsync: jest.fn(granted),
-    setNotificationHandler: jest.fn(),
-    setNotificationChannelAsync: jest.fn(async () => null),
-    scheduleNotificationAsync: jest.fn(async () => 'notification'),
-    cancelAllScheduledNotificationsAsync: jest.fn(async () => {}),
-    dismissAllNotificationsAsync: jest.fn(async () => {}),
-    getLastNotificationResponse: jest.fn(() => null),
-    clearLastNotificationResponse: jest.fn(),
-    addNotificationReceivedListener: jest.fn(subscribe),
-    addNotificationResponseReceivedListener: jest.fn(subscribe),
-  };
-});
-
 // FlashList draws no rows until it has measured some room for them.
 jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
   const box = (height: number) => () => ({ x: 0, y: 0, width: 390, height });
