@@ -128,3 +128,47 @@ test('a chore is found, paused, archived and restored', async ({ demo, openApp }
     next: { dueDay: '2026-03-02' },
   });
 });
+
+test('a turn is taken and skipped, and the list is filtered by person', async ({ demo, openApp }) => {
+  const [sam, ana] = [await demo.person('Sam'), await demo.person('Ana')];
+  const group = await demo.group([sam, ana]);
+  await group.chore('Dishes', { assigneeIds: [ana.id] });
+  await group.chore('Laundry');
+  const page = await openApp(sam);
+
+  await page.getByRole('tab', { name: 'Chores' }).click();
+  await button(page, /: Everyone$/).click();
+  await button(page, 'Ana').click();
+  await expect(page.getByRole('heading', { name: '1 chore', exact: true })).toBeVisible();
+  await button(page, /^Dishes/).click();
+  await button(page, 'Take it').click();
+  await expect(page.getByText(/Taken by Sam/)).toBeVisible();
+  await button(page, 'Skip').click();
+  await button(page, 'Skip turn').click();
+
+  await expect(page.getByText('Skipped', { exact: true }).first()).toBeVisible();
+  const [dishes] = (await group.household()).chores;
+  expect(dishes.next).toMatchObject({ dueDay: '2026-03-03', assigneeId: ana.id });
+});
+
+test('a one-off chore is saved with a room and fair assignment', async ({ demo, openApp }) => {
+  const [sam, ana] = [await demo.person('Sam'), await demo.person('Ana')];
+  const group = await demo.group([sam, ana]);
+  const room = await group.call('POST', '/rooms', { name: 'Shed', x: 0, y: 0, w: 4, h: 4 });
+  await group.chore('Laundry');
+  const page = await openApp(sam);
+
+  await page.getByRole('tab', { name: 'Chores' }).click();
+  await button(page, 'New chore').click();
+  await page.getByRole('textbox', { name: 'Name' }).fill('Paint');
+  await page.getByRole('radio', { name: 'Once' }).click();
+  await page.getByRole('radio', { name: 'Fair' }).click();
+  await page.getByRole('checkbox', { name: 'Sam' }).click();
+  await page.getByRole('checkbox', { name: 'Ana' }).click();
+  await page.getByRole('combobox', { name: 'Room' }).selectOption({ label: 'Shed' });
+  await button(page, 'Save').click();
+
+  await expect
+    .poll(async () => (await group.household()).chores[1])
+    .toMatchObject({ endDay: '2026-03-02', fair: true, roomId: room.id, next: { assigneeId: ana.id } });
+});
