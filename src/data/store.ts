@@ -15,6 +15,8 @@ export interface StoredStore<T> extends ReadableStore<T> {
   ready: Promise<void>;
   /** Changes the value at once, and settles when it has been written. */
   set(value: T): Promise<void>;
+  /** Takes up what another copy of the app has saved since. */
+  reload(): Promise<void>;
 }
 
 export interface KeyValueStorage {
@@ -66,6 +68,11 @@ export function createStoredStore<T>(
     get: memory.get,
     subscribe: memory.subscribe,
     ready,
+    async reload() {
+      await lastWrite;
+      changed = false;
+      await restore().catch(() => undefined);
+    },
     set(value) {
       changed = true;
       const write = lastWrite.then(() =>

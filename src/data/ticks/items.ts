@@ -26,14 +26,18 @@ export type QueueState = z.infer<typeof queueStateSchema>;
 
 export const isUnsent = (item: QueueItem) => item.version === null;
 
+export const isSameItem = (a: QueueItem, b: QueueItem) => a.kind === b.kind && a.clientId === b.clientId;
+
 export const isShownBy = (item: QueueItem, household: { id: string; version: number }) =>
   item.groupId === household.id && item.version !== null && item.version <= household.version;
 
 /** Drops a refused item and says why. A tick that was since undone goes quietly, with its undo. */
 export function withRefusal({ items, notices }: QueueState, refused: QueueItem, message: string): QueueState {
   const isTick = refused.kind === 'tick';
-  const kept = items.filter((item) => (isTick ? item.clientId !== refused.clientId : item !== refused));
-  if (items.length - kept.length > 1) return { items: kept, notices };
+  const kept = items.filter((item) =>
+    isTick ? item.clientId !== refused.clientId : !isSameItem(item, refused),
+  );
+  if (items.length - kept.length !== 1) return { items: kept, notices };
   const title = `Your ${refused.kind} of “${refused.choreName}” didn’t count`;
   return {
     items: kept,

@@ -1,7 +1,7 @@
 import type { Api } from '@/domain/contract/request';
 import { Refusal } from '@/domain/refusal';
 import { createStoredStore, type KeyValueStorage } from '../store';
-import { isShownBy, isUnsent, queueStateSchema, withRefusal, type QueueItem } from './items';
+import { isSameItem, isShownBy, isUnsent, queueStateSchema, withRefusal, type QueueItem } from './items';
 
 const FIRST_RETRY_MS = 1000;
 const LONGEST_RETRY_MS = 30_000;
@@ -34,7 +34,9 @@ export function createTickQueue({ userId, storage, ownersApi, onAnswered }: Opti
   async function answerTo(api: Api, item: QueueItem) {
     try {
       const { version } = await send(api, item);
-      const items = store.get().items.map((other) => (other === item ? { ...item, version } : other));
+      const items = store
+        .get()
+        .items.map((other) => (isSameItem(other, item) ? { ...item, version } : other));
       return { ...store.get(), items };
     } catch (error) {
       if (!(error instanceof Refusal) || error.code === 'unauthenticated') throw error;
@@ -71,6 +73,7 @@ export function createTickQueue({ userId, storage, ownersApi, onAnswered }: Opti
   return {
     get: store.get,
     subscribe: store.subscribe,
+    reload: store.reload,
     flush,
 
     /** Sends until the returned function is called. */

@@ -4,9 +4,13 @@ import { AppState } from 'react-native';
 import { createTickQueue, type TickQueue } from '@/data/ticks/queue';
 import { session } from '@/mobile/state/session';
 import { api } from './api';
+import { onSaveElsewhere } from './otherTabs';
 import { queryClient } from './queryCache';
 
 const queues = new Map<string, TickQueue>();
+
+// Otherwise this tab's next save would drop the unsent ticks of another.
+onSaveElsewhere(() => queues.forEach((queue) => void queue.reload().then(queue.flush)));
 
 export function tickQueueOf(userId: string): TickQueue {
   const queue =

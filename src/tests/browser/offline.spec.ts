@@ -110,3 +110,25 @@ test('queued ticks outlive a reload, carry on the next day, and are each paid on
   await expectBalance(page, 25);
   await expect(balanceCard(page)).toContainText('2-day streak');
 });
+
+test('unsent ticks from two tabs of one browser are all kept', async ({ demo, openApp }) => {
+  const sam = await demo.person('Sam');
+  const group = await demo.group([sam]);
+  await group.chore('Dishes');
+  await group.chore('Bins', { points: 5 });
+  const first = await openApp(sam);
+  await expectBalance(first, 0);
+  const second = await first.context().newPage();
+  await second.goto('/');
+  await expectBalance(second, 0);
+  await Promise.all([cutOff(first), cutOff(second)]);
+
+  await tickBox(first, 'Dishes').click();
+  await expect(tickBox(second, 'Dishes')).toBeChecked();
+  await first.close();
+  await tickBox(second, 'Bins').click();
+  await reconnect(second);
+  await second.reload();
+
+  await expect.poll(() => entriesOf(group, sam)).toEqual([5, 10]);
+});

@@ -1,0 +1,3 @@
+export function onSaveElsewhere(listener: () => void) {
+  window.addEventListener('storage', listener);
+}
